@@ -1,0 +1,26 @@
+import type { Size } from '../geometry.ts';
+import type { EngineModule } from '../ports/engine.ts';
+
+export interface PdfSource {
+  path: string;
+  password?: string;
+}
+
+export interface PdfInfo {
+  /** In points, as a viewer shows them: cropped and turned. */
+  pages: Size[];
+  /** Opening it takes a password. */
+  locked: boolean;
+}
+
+/** Pages count from 0. A locked file rejects with `common.passwordNeeded` or `common.passwordWrong`. */
+export interface PdfCalls {
+  inspect(input: { source: PdfSource }): PdfInfo;
+  /** Writes a JPEG of a page, with its annotations and form values, `width` pixels wide. */
+  renderPage(input: { source: PdfSource; page: number; width: number; outputPath: string }): Size;
+  extractText(input: { source: PdfSource; maxCharacters: number }): string;
+  /** Writes one unlocked PDF holding every page of the sources. */
+  merge(input: { sources: PdfSource[]; outputPath: string }): { pageCount: number };
+}
+
+export const pdfModule: EngineModule<PdfCalls> = { name: 'pdf', place: 'worker' };

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+export const sourceTypeSchema = z.enum([
+  'photo',
+  'file',
+  'cloud',
+  'web',
+  'clipboard',
+  'contacts',
+  'scan',
+  'share',
+]);
+export type SourceType = z.infer<typeof sourceTypeSchema>;
+
+/** Something Preview should say about a conversion; its sentence is `convert.notes.CODE`. */
+export const conversionNoteSchema = z.object({
+  code: z.enum(['fontReplaced', 'previewOnly', 'remotePictures', 'filesSkipped', 'partlyShown']),
+  names: z.array(z.string()).default([]),
+});
+export type ConversionNote = z.infer<typeof conversionNoteSchema>;
+
+export const documentSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  sourceType: sourceTypeSchema,
+  mimeType: z.string(),
+  /** The file as it was imported. */
+  localPath: z.string(),
+  /** The current version as a PDF. It is `localPath` for an imported PDF that was never edited. */
+  pdfPath: z.string().nullable(),
+  thumbnailPath: z.string().nullable(),
+  pageCount: z.int().nonnegative(),
+  sizeBytes: z.int().nonnegative(),
+  /** The PDF needs a password, so no text or thumbnail of it is kept. */
+  locked: z.boolean(),
+  notes: z.array(conversionNoteSchema),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  version: z.int().positive(),
+});
+export type Document = z.infer<typeof documentSchema>;
+
+export const documentVersionSchema = documentSchema
+  .pick({ version: true, pageCount: true, sizeBytes: true, locked: true, createdAt: true })
+  .extend({ pdfPath: z.string() });
+export type DocumentVersion = z.infer<typeof documentVersionSchema>;

@@ -1,0 +1,16 @@
+import type { Unsubscribe } from '../async.ts';
+import type { IncomingFile } from './files.ts';
+
+export type SharedItem =
+  | ({ kind: 'file' } & IncomingFile)
+  /** Text or a link. */
+  | { kind: 'text'; text: string }
+  /** A file that could not be copied in. */
+  | { kind: 'refused'; name: string; reason: 'tooLarge' | 'unreadable' };
+
+/** What other apps have shared with, or opened in, this one. */
+export interface ShareInbox {
+  /** Empties the inbox. */
+  take(): Promise<SharedItem[]>;
+  onArrival(listener: () => void): Unsubscribe;
+}

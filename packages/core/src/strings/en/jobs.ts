@@ -1,0 +1,1 @@
+export default { errors: { dialogFailed: 'The system could not print this document. ({{reason}})' } };

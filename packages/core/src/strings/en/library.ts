@@ -1,0 +1,6 @@
+export default {
+  errors: {
+    newerDatabase: 'Your documents were saved by a newer version of this app. Update the app to open them.',
+    damagedDatabase: 'The list of your documents cannot be read. Nothing has been deleted. ({{reason}})',
+  },
+};

@@ -1,0 +1,44 @@
+import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
+import { AppError } from '@wireless-printing/core/errors';
+import type { EngineContext } from '../context.ts';
+
+export type Pdfium = WrappedPdfiumModule;
+
+export function loadPdfium(context: EngineContext): Promise<Pdfium> {
+  return context.once('pdfium', async () => {
+    if (typeof WebAssembly === 'undefined') throw new AppError('common.noWebAssembly');
+    const pdfium = await init({ wasmBinary: (await context.asset('pdfium.wasm')).buffer });
+    pdfium.PDFiumExt_Init();
+    return pdfium;
+  });
+}
+
+/** The views go stale whenever PDFium allocates, so ask again after each call into it. */
+export const heap = (pdfium: Pdfium) => pdfium.pdfium.HEAPU8 as Uint8Array<ArrayBuffer>;
+
+export function allocate(pdfium: Pdfium, size: number): number {
+  const pointer = pdfium.pdfium.wasmExports.malloc(Math.max(size, 1));
+  if (!pointer) throw new AppError('common.engineStopped');
+  return pointer;
+}
+
+export const free = (pdfium: Pdfium, pointer: number): void => pdfium.pdfium.wasmExports.free(pointer);
+
+/** Lends `use` some of PDFium's memory. */
+export function withMemory<T>(pdfium: Pdfium, size: number, use: (pointer: number) => T): T {
+  const pointer = allocate(pdfium, size);
+  try {
+    return use(pointer);
+  } finally {
+    free(pdfium, pointer);
+  }
+}
+
+/** For calls that answer through `count` floats. */
+export function readFloats(pdfium: Pdfium, count: number, fill: (pointer: number) => unknown): number[] {
+  return withMemory(pdfium, count * 4, (pointer) => {
+    heap(pdfium).fill(0, pointer, pointer + count * 4);
+    fill(pointer);
+    return [...new Float32Array(heap(pdfium).buffer, pointer, count)];
+  });
+}

@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+const tests = (suffix: string) => `{apps/desktop,apps/server,packages/*}/test/**/*${suffix}.test.ts`;
+const project = (name: string, include: string, exclude: string[] = []) => ({
+  extends: true as const,
+  test: { name, include: [include], exclude },
+});
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      project('quick', tests(''), [tests('.lan'), tests('.full')]),
+      // These announce or listen widely, so they run under scripts/with-lan.
+      project('lan', tests('.lan')),
+      project('full', tests('.full')),
+    ],
+  },
+});
