@@ -1,0 +1,25 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** The private data folder, which exists once this returns. */
+  dataFolder(): string;
+  /** Makes the folder if need be, and keeps it out of backups. */
+  excludeFromBackup(folder: string): Promise<void>;
+  /** POSIX `rename`: any file at `to` is replaced in one step. */
+  rename(from: string, to: string): Promise<void>;
+  engineAssetPath(name: string): Promise<string>;
+  /** Writes an upright JPEG whose longer side is at most `maxSide` pixels. */
+  convertToJpeg(path: string, outputPath: string, maxSide: number): Promise<void>;
+  networkState(): Promise<{
+    wifi: boolean;
+    vpn: boolean;
+    address?: string;
+    prefixLength?: number;
+    gateway?: string;
+  }>;
+  localNetworkDenied(): Promise<boolean>;
+  beginWork(title: string): void;
+  endWork(): void;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('WPDevice');
