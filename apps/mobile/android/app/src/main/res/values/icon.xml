@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon">#2451d6</color>
+</resources>

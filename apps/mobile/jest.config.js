@@ -1,0 +1,14 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/harness/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/harness/teardown.js'],
+  transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }] },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@dr\\.pogodin|@inthepocket|@shopify|@formatjs|lucide|nanoid|immer|react-redux|@reduxjs))',
+  ],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

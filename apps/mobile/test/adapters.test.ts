@@ -1,0 +1,56 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { database } from '../src/platform/database';
+import { discovery } from '../src/platform/discovery';
+import { files } from '../src/platform/files';
+import { sockets } from '../src/platform/sockets';
+import { nativeEvents } from './harness/modules';
+
+test('a copy replaces its target, and reading stops at the end', async () => {
+  await files.writeText('a/one', 'first');
+  await files.writeText('b/two', 'second');
+  await files.copy('a/one', 'b/two');
+  expect(atob(await files.readBase64('b/two', 3, 100))).toBe('st');
+  expect(await files.readBase64('b/two', 5, 100)).toBe('');
+  await expect(files.readText('../outside')).rejects.toThrow('outside the data folder');
+});
+
+test('a broken foreign key undoes the whole commit, unseen by a query beside it', async () => {
+  await database.commit([['CREATE TABLE p (id PRIMARY KEY)'], ['CREATE TABLE c (p REFERENCES p)']]);
+  const commit = database.commit([['INSERT INTO p VALUES (1)'], ['INSERT INTO c VALUES (2)']]);
+  const rows = database.query('SELECT * FROM p');
+  await expect(commit).rejects.toThrow('FOREIGN KEY');
+  expect(await rows).toEqual([]);
+});
+
+test('a socket goes from file to file, and names its failures', async () => {
+  const server = createServer((peer) => peer.pipe(peer)).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const options = { host: '127.0.0.1', port: (server.address() as any).port, tls: false, timeoutMs: 5000 };
+  const socket = await sockets.connect(options);
+  await files.writeText('spool/job', '0123456789');
+  await socket.sendFile('spool/job', 2, 5);
+  await socket.receiveFile('tmp/echo', 5);
+  expect(await files.readText('tmp/echo')).toBe('23456');
+  const reading = socket.read(1);
+  socket.close();
+  await expect(reading).rejects.toMatchObject({ code: 'network.closed' });
+  await once(server.close(), 'close');
+  await expect(sockets.connect(options)).rejects.toMatchObject({ code: 'network.refused' });
+});
+
+test('a late listener hears of printers that were already found', () => {
+  const stop = discovery.browse(() => {});
+  nativeEvents.emit('serviceFound', {
+    type: '_ipps._tcp.',
+    name: 'Hall',
+    hostName: 'hall.local.',
+    port: 631,
+    addresses: [],
+    txt: {},
+  });
+  const late = jest.fn();
+  discovery.browse(late)();
+  stop();
+  expect(late.mock.calls).toMatchObject([[{ kind: 'found', service: { type: 'ipps', host: 'hall.local' } }]]);
+});

@@ -1,0 +1,38 @@
+// Modules whose answers a test scripts with `mockResolvedValue`, and whose events it raises on `nativeEvents`.
+const { EventEmitter } = require('node:events');
+
+const nativeEvents = new EventEmitter();
+function listen(event, listener) {
+  nativeEvents.on(event, listener);
+  return { remove: () => nativeEvents.off(event, listener) };
+}
+const answering = (value) => jest.fn(async () => value);
+const secrets = new Map();
+
+module.exports = {
+  nativeEvents,
+  printing: {
+    print: answering({ printed: true }),
+    jobEnding: answering('completed'),
+    renderHtml: answering(),
+    renderDocument: answering(),
+    renderWebView: answering(),
+  },
+  store: {
+    products: answering([]),
+    purchase: answering({ outcome: 'cancelled' }),
+    owned: answering([]),
+    sync: answering(),
+    finish: answering(),
+    onPurchase: (listener) => listen('purchase', listener),
+  },
+  shareInbox: { take: answering([]), onArrival: (listener) => listen('arrival', listener) },
+  serviceDiscovery: { startSearch: answering(), stopSearch: answering(), addEventListener: listen },
+  keychain: {
+    ACCESSIBLE: {},
+    getGenericPassword: async ({ service }) => secrets.get(service) ?? false,
+    setGenericPassword: async (username, password, { service }) =>
+      secrets.set(service, { username, password }),
+    resetGenericPassword: async ({ service }) => secrets.delete(service),
+  },
+};

@@ -1,0 +1,13 @@
+// Stand-ins at the native boundary. Everything above it is the code that ships.
+jest.mock('../../modules/specs/NativeDevice', () => require('./device').device);
+jest.mock('../../modules/specs/NativeSockets', () => require('./sockets').sockets);
+jest.mock('../../modules/specs/NativePrinting', () => require('./modules').printing);
+jest.mock('../../modules/specs/NativeStore', () => require('./modules').store);
+jest.mock('../../modules/specs/NativeShareInbox', () => require('./modules').shareInbox);
+jest.mock('@dr.pogodin/react-native-fs', () => require('./file-system'));
+jest.mock('@op-engineering/op-sqlite', () => require('./sqlite'));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('react-native-keychain', () => require('./modules').keychain);
+jest.mock('@inthepocket/react-native-service-discovery', () => require('./modules').serviceDiscovery);

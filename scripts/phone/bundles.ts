@@ -1,0 +1,33 @@
+import { mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { inMobile, repository } from './paths.ts';
+import { reactNative, run } from './tools.ts';
+
+const hermesc = join(
+  repository,
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
+
+/** Makes the Metro bundle and its Hermes bytecode, and gives the compressed size. */
+export async function checkBundle(platform: string): Promise<string> {
+  const [source, bytecode] = [inMobile(`out/${platform}.js`), inMobile(`out/${platform}.hbc`)];
+  mkdirSync(inMobile('out'), { recursive: true });
+  await reactNative(
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    source,
+  );
+  await run(hermesc, '-O', '-w', '-emit-binary', '-out', bytecode, source);
+  return `${(gzipSync(readFileSync(bytecode)).length / 1e6).toFixed(1)} MB of bytecode, compressed`;
+}
