@@ -1,0 +1,104 @@
+export const numbers = (...values: number[]) =>
+  values.map((value) => (Number.isFinite(value) ? Math.round(value * 1e4) / 1e4 : 0)).join(' ');
+export const concat = ({ a, b, c, d, e, f }: DOMMatrix) => `${numbers(a, b, c, d, e, f)} cm`;
+
+type Point = [x: number, y: number];
+const apply = (m: DOMMatrix, [x, y]: Point): Point => [m.a * x + m.c * y + m.e, m.b * x + m.d * y + m.f];
+const TURN = 2 * Math.PI;
+
+/** A canvas path, kept in the canvas's own pixels as the canvas keeps it. */
+export function createPath(transform: () => DOMMatrix) {
+  let segments: { operator: string; points: Point[] }[] = [];
+  const add = (operator: string, ...points: Point[]) => {
+    const matrix = transform();
+    segments.push({ operator, points: points.map((point) => apply(matrix, point)) });
+  };
+  const lineTo = (x: number, y: number) => add(segments.length ? 'l' : 'm', [x, y]);
+  function current(otherwise: Point): Point {
+    const last = segments.findLast(({ points }) => points.length)?.points.at(-1);
+    if (!last) add('m', otherwise);
+    return last ? apply(transform().inverse(), last) : otherwise;
+  }
+  function ellipse(
+    x: number,
+    y: number,
+    rx: number,
+    ry: number,
+    tilt: number,
+    from: number,
+    to: number,
+    back = false,
+  ) {
+    const span = back ? from - to : to - from;
+    const sweep = (span >= TURN ? TURN : ((span % TURN) + TURN) % TURN) * (back ? -1 : 1);
+    const steps = Math.ceil(Math.abs(sweep) / (TURN / 4));
+    const frame = new DOMMatrix()
+      .translate(x, y)
+      .rotate((tilt * 360) / TURN)
+      .scale(rx, ry);
+    const at = (angle: number, along = 0) =>
+      apply(frame, [Math.cos(angle) - along * Math.sin(angle), Math.sin(angle) + along * Math.cos(angle)]);
+    const handle = (4 / 3) * Math.tan(sweep / steps / 4);
+    lineTo(...at(from));
+    for (let step = 0; step < steps; step++) {
+      const end = from + (sweep * (step + 1)) / steps;
+      add('c', at(end - sweep / steps, handle), at(end, -handle), at(end));
+    }
+  }
+  function quadraticCurveTo(cx: number, cy: number, x: number, y: number) {
+    const [x0, y0] = current([cx, cy]);
+    add('c', [(x0 + 2 * cx) / 3, (y0 + 2 * cy) / 3], [(x + 2 * cx) / 3, (y + 2 * cy) / 3], [x, y]);
+  }
+  function rect(x: number, y: number, width: number, height: number) {
+    add('m', [x, y]);
+    add('l', [x + width, y]);
+    add('l', [x + width, y + height]);
+    add('l', [x, y + height]);
+    add('h');
+  }
+  function arcTo(x1: number, y1: number, x2: number, y2: number, radius: number) {
+    const [x0, y0] = current([x1, y1]);
+    const before = Math.atan2(y0 - y1, x0 - x1);
+    const after = Math.atan2(y2 - y1, x2 - x1);
+    const reach = radius / Math.abs(Math.tan((before - after) / 2));
+    if (!Number.isFinite(reach)) return lineTo(x1, y1);
+    lineTo(x1 + reach * Math.cos(before), y1 + reach * Math.sin(before));
+    quadraticCurveTo(x1, y1, x1 + reach * Math.cos(after), y1 + reach * Math.sin(after));
+  }
+  return {
+    methods: {
+      beginPath: () => void (segments = []),
+      closePath: () => void (segments.length && add('h')),
+      moveTo: (x: number, y: number) => add('m', [x, y]),
+      bezierCurveTo(x1: number, y1: number, x2: number, y2: number, x: number, y: number) {
+        if (!segments.length) add('m', [x1, y1]);
+        add('c', [x1, y1], [x2, y2], [x, y]);
+      },
+      arc: (x: number, y: number, radius: number, from: number, to: number, back?: boolean) =>
+        ellipse(x, y, radius, radius, 0, from, to, back),
+      lineTo,
+      quadraticCurveTo,
+      ellipse,
+      rect,
+      arcTo,
+    },
+    operators: (into?: DOMMatrix) =>
+      segments
+        .map(
+          ({ operator, points }) =>
+            `${numbers(...points.flatMap((p) => (into ? apply(into, p) : p)))} ${operator}`,
+        )
+        .join(' '),
+    bounds() {
+      const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+      for (const [x, y] of segments.flatMap(({ points }) => points)) {
+        box.left = Math.min(box.left, x);
+        box.right = Math.max(box.right, x);
+        box.top = Math.min(box.top, y);
+        box.bottom = Math.max(box.bottom, y);
+      }
+      return box;
+    },
+  };
+}
+export type Path = ReturnType<typeof createPath>;

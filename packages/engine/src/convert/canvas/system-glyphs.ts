@@ -1,0 +1,116 @@
+import { PDFHexString, PDFName, type PDFDocument } from '@cantoo/pdf-lib';
+import { numbers } from './path.ts';
+import { scratchCanvas, type Resources } from './resources.ts';
+
+/** Pixels to the em at which the system draws what the bundled fonts lack. */
+export const GLYPH_EM = 160;
+const CODES_PER_FONT = 255;
+const MAX_CANVAS_SIDE = 16_000;
+export const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Type 3 fonts whose glyphs are whole shaped words, drawn by the system and mapped back to their text. */
+export function createSystemGlyphs({ context }: PDFDocument, resources: Resources) {
+  const startFont = () => {
+    const ref = context.nextRef();
+    const [procedures, pictures] = [context.obj({}), context.obj({})];
+    return {
+      ref,
+      name: resources.name('Font', ref),
+      procedures,
+      pictures,
+      widths: [] as number[],
+      texts: [] as string[],
+    };
+  };
+  const fonts: ReturnType<typeof startFont>[] = [];
+  const glyphs = new Map<string, { font: string; code: string; width: number }>();
+  const hex = (code: number) => `<${code.toString(16).padStart(2, '0')}>`;
+  const ruler = scratchCanvas(1, 1);
+
+  function stencil(canvas: CanvasRenderingContext2D) {
+    const { width, height, data } = canvas.getImageData(0, 0, canvas.canvas.width, canvas.canvas.height);
+    const stride = Math.ceil(width / 8);
+    const bits = new Uint8Array(stride * height);
+    for (let y = 0; y < height; y++)
+      for (let x = 0; x < width; x++)
+        if (data[(y * width + x) * 4 + 3]! > 127) bits[y * stride + (x >> 3)]! |= 128 >> (x & 7);
+    return context.register(
+      context.flateStream(bits, {
+        Subtype: 'Image',
+        Width: width,
+        Height: height,
+        ImageMask: true,
+        Decode: [1, 0],
+      }),
+    );
+  }
+
+  async function draw(text: string, cssFont: string) {
+    ruler.font = cssFont;
+    const metrics = ruler.measureText(text);
+    const left = Math.ceil(metrics.actualBoundingBoxLeft) + 1;
+    const ascent = Math.ceil(metrics.actualBoundingBoxAscent) + 1;
+    const width = Math.max(1, left + Math.ceil(metrics.actualBoundingBoxRight) + 1);
+    const height = Math.max(1, ascent + Math.ceil(metrics.actualBoundingBoxDescent) + 1);
+    const squeeze = Math.min(1, MAX_CANVAS_SIDE / width);
+    const canvas = scratchCanvas(width * squeeze, height);
+    canvas.font = cssFont;
+    canvas.scale(squeeze, 1);
+    canvas.fillText(text, left, ascent);
+    const coloured = /\p{Emoji_Presentation}|\ufe0f/u.test(text);
+    const picture = coloured ? await resources.picture(canvas) : stencil(canvas);
+
+    if (!fonts.length || fonts.at(-1)!.widths.length === CODES_PER_FONT) fonts.push(startFont());
+    const font = fonts.at(-1)!;
+    const unit = 1000 / GLYPH_EM;
+    const scaled = (...values: number[]) => numbers(...values.map((value) => value * unit));
+    const code = font.widths.push(metrics.width * unit);
+    // Readers expect right-to-left text in the order in which it is seen.
+    font.texts.push(RIGHT_TO_LEFT.test(text) ? [...text].reverse().join('') : text);
+    const start = coloured
+      ? `${scaled(metrics.width, 0)} d0`
+      : `${scaled(metrics.width, 0, -left, ascent - height, width - left, ascent)} d1`;
+    const procedure = `${start} ${scaled(width, 0, 0, height, -left, ascent - height)} cm /g${code} Do`;
+    font.pictures.set(PDFName.of(`g${code}`), picture);
+    font.procedures.set(PDFName.of(`g${code}`), context.register(context.stream(procedure)));
+    return { font: font.name, code: hex(code), width: metrics.width / GLYPH_EM };
+  }
+
+  return {
+    async glyph(text: string, cssFont: string) {
+      const key = `${cssFont}\n${text}`;
+      if (!glyphs.has(key)) glyphs.set(key, await draw(text, cssFont));
+      return glyphs.get(key)!;
+    },
+    finish() {
+      for (const { ref, procedures, pictures, widths, texts } of fonts) {
+        const entries = texts.map(
+          (text, at) =>
+            `1 beginbfchar ${hex(at + 1)} <${PDFHexString.fromText(text).asString().slice(4)}> endbfchar`,
+        );
+        const map = [
+          '/CIDInit /ProcSet findresource begin 12 dict begin begincmap /CMapName /Words def /CMapType 2 def',
+          '1 begincodespacerange <00> <ff> endcodespacerange',
+          ...entries,
+          'endcmap CMapName currentdict /CMap defineresource pop end end',
+        ];
+        context.assign(
+          ref,
+          context.obj({
+            Type: 'Font',
+            Subtype: 'Type3',
+            FontBBox: [0, 0, 0, 0],
+            FontMatrix: [0.001, 0, 0, 0.001, 0, 0],
+            FirstChar: 1,
+            LastChar: widths.length,
+            Widths: widths,
+            CharProcs: procedures,
+            Resources: { XObject: pictures },
+            Encoding: { Differences: [1, ...procedures.keys()] },
+            ToUnicode: context.register(context.flateStream(map.join('\n'))),
+          }),
+        );
+      }
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { chartEx } from '@silurus/ooxml/chart-ex';
+import { fontResolver } from '@silurus/ooxml/docx';
+import { math } from '@silurus/ooxml/math';
+import { threeD } from '@silurus/ooxml/three-d';
+import { tiff } from '@silurus/ooxml/tiff';
+import type { EngineContext } from '../../context.ts';
+import { fontAsset, standInFor } from '../canvas/fonts.ts';
+
+const STYLES = [false, true].flatMap((bold) => [false, true].map((italic) => ({ bold, italic })));
+
+/** Gives the renderer its parser, fonts and equations from the app's assets, as it has no network. */
+export async function loadOptions(
+  parser: 'docx' | 'pptx' | 'xlsx',
+  password: string | undefined,
+  context: EngineContext,
+) {
+  const asset = (name: string) => context.once(`office:${name}`, () => context.asset(name));
+  const address = (name: string, type: string) =>
+    context.once(`office:address:${name}`, async () =>
+      URL.createObjectURL(new Blob([await context.asset(name)], { type })),
+    );
+  const fonts = fontResolver(({ authoredFamilies }) =>
+    Promise.all(
+      authoredFamilies.flatMap((family) =>
+        STYLES.map(async ({ bold, italic }) => ({
+          family,
+          data: (await asset(fontAsset(standInFor(family), bold, italic))).slice().buffer,
+          weight: bold ? 700 : 400,
+          style: italic ? 'italic' : 'normal',
+        })),
+      ),
+    ),
+  );
+  async function loadMathJax() {
+    await context.once('office:equations', async () => {
+      const src = await address('mathjax.js', 'text/javascript');
+      await new Promise((onload, onerror) =>
+        document.head.append(Object.assign(document.createElement('script'), { src, onload, onerror })),
+      );
+    });
+    await math.loadMathJax();
+  }
+  const mathMLToSvg = (mathml: string) => loadMathJax().then(() => math.mathMLToSvg(mathml));
+  return {
+    password,
+    wasmUrl: await address(`${parser}.wasm`, 'application/wasm'),
+    fonts: [fonts],
+    math: { loadMathJax, mathMLToSvg },
+    chartEx,
+    threeD,
+    tiff,
+  };
+}
+export type LoadOptions = Awaited<ReturnType<typeof loadOptions>>;

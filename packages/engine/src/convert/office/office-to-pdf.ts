@@ -1,0 +1,96 @@
+import { read, write } from '@e965/xlsx';
+import { DocxDocument } from '@silurus/ooxml/docx';
+import { PptxPresentation } from '@silurus/ooxml/pptx';
+import type { OfficeKind } from '@wireless-printing/core/engine/office';
+import { AppError, isAppError, type ErrorCode } from '@wireless-printing/core/errors';
+import type { Size } from '@wireless-printing/core/geometry';
+import type { Bytes, EngineContext } from '../../context.ts';
+import { createCanvasPdf, type CanvasPdf } from '../canvas/canvas-pdf.ts';
+import { metricMatch } from '../canvas/fonts.ts';
+import { loadOptions, type LoadOptions } from './load-options.ts';
+import { drawWorkbook } from './workbook.ts';
+
+const EMU_PER_POINT = 12_700;
+/** Equations and effects arrive as bitmaps of this many pixels to a CSS pixel. */
+const DETAIL = 3;
+const REFUSALS: Record<string, ErrorCode> = {
+  encrypted: 'common.passwordNeeded',
+  'invalid-password': 'common.passwordWrong',
+  'unsupported-encryption': 'office.oldEncryption',
+  'legacy-binary-format': 'common.unsupported',
+  'unsupported-content': 'common.unsupported',
+};
+
+async function addPage(
+  pdf: CanvasPdf,
+  size: Size,
+  render: (canvas: HTMLCanvasElement, options: { width: number; dpr: number }) => Promise<void>,
+) {
+  const drawing = pdf.startDrawing();
+  await render(drawing.canvas, { width: (size.width * 4) / 3, dpr: DETAIL });
+  await pdf.addPage(size, [{ drawing, scale: size.width / drawing.canvas.width }]);
+}
+
+async function drawDocument(bytes: Bytes, options: LoadOptions, pdf: CanvasPdf, context: EngineContext) {
+  const file = await DocxDocument.load(bytes.slice().buffer, options);
+  try {
+    await file.waitUntilLayoutComplete();
+    for (let page = 0; page < file.pageCount; page++) {
+      await context.checkpoint({ done: page, total: file.pageCount });
+      const { widthPt: width, heightPt: height } = file.pageSize(page);
+      await addPage(pdf, { width, height }, (canvas, scale) => file.renderPage(canvas, page, scale));
+    }
+  } finally {
+    file.destroy();
+  }
+}
+
+async function drawSlides(bytes: Bytes, options: LoadOptions, pdf: CanvasPdf, context: EngineContext) {
+  const file = await PptxPresentation.load(bytes.slice().buffer, options);
+  try {
+    await file.waitUntilLayoutComplete();
+    const size = { width: file.slideWidth / EMU_PER_POINT, height: file.slideHeight / EMU_PER_POINT };
+    for (let slide = 0; slide < file.slideCount; slide++) {
+      await context.checkpoint({ done: slide, total: file.slideCount });
+      if (file.isHidden(slide)) continue;
+      await addPage(pdf, size, (canvas, scale) =>
+        file.renderSlide(canvas, slide, { ...scale, skipMediaControls: true }),
+      );
+    }
+  } finally {
+    file.destroy();
+  }
+}
+
+function toXlsx(bytes: Bytes): Bytes {
+  const workbook = read(bytes, { cellNF: true, cellStyles: true, cellFormula: false });
+  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }) as ArrayBuffer);
+}
+
+function refusal(error: unknown): AppError {
+  if (isAppError(error)) return error;
+  const { code = '', message = '' } = error as { code?: string; message?: string };
+  const otherwise = /password|encrypt/i.test(message) ? 'office.oldEncryption' : 'common.damaged';
+  return new AppError(REFUSALS[code] ?? otherwise, {}, { cause: error });
+}
+
+/** Lays out an Office file that is in memory. Readers of other formats can translate to one and call this. */
+export async function officeToPdf(
+  source: Bytes,
+  { kind, paper, password }: { kind: OfficeKind; paper: Size; password?: string },
+  context: EngineContext,
+) {
+  const pdf = await createCanvasPdf(context);
+  const valuesOnly = kind === 'workbook';
+  const options = await loadOptions(valuesOnly ? 'xlsx' : kind, password, context);
+  try {
+    if (kind === 'docx') await drawDocument(source, options, pdf, context);
+    else if (kind === 'pptx') await drawSlides(source, options, pdf, context);
+    else await drawWorkbook(valuesOnly ? toXlsx(source) : source, options, paper, pdf, context);
+  } catch (error) {
+    throw refusal(error);
+  }
+  if (pdf.pageCount() === 0) throw new AppError('office.nothingToPrint');
+  const replacedFonts = [...pdf.families].filter((family) => !metricMatch(family));
+  return { bytes: await pdf.save(), pageCount: pdf.pageCount(), replacedFonts, valuesOnly };
+}

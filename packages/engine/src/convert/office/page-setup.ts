@@ -1,0 +1,65 @@
+import type { Size } from '@wireless-printing/core/geometry';
+import { PAPER_SIZES } from '@wireless-printing/core/paper';
+import { strFromU8, unzipSync } from 'fflate';
+
+/** SpreadsheetML's numbers for paper sizes. */
+const PAPERS: Record<string, Size> = {
+  1: PAPER_SIZES.letter,
+  5: PAPER_SIZES.legal,
+  9: PAPER_SIZES.a4,
+  11: PAPER_SIZES.a5,
+};
+const parse = (xml: string) => new DOMParser().parseFromString(xml, 'application/xml');
+const all = (parent: Document | Element | undefined, name: string) => [
+  ...(parent?.getElementsByTagNameNS('*', name) ?? []),
+];
+
+function part(zip: Uint8Array, path: string): string {
+  // A locked workbook is no zip, and prints with the default set-up.
+  if (zip[0] !== 0x50) return '';
+  return strFromU8(unzipSync(zip, { filter: ({ name }) => name === path })[path] ?? new Uint8Array());
+}
+
+/** What the renderer's model leaves out: how a sheet asks to be printed. */
+export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper: Size) {
+  const workbook = parse(part(zip, 'xl/workbook.xml'));
+  const id = all(workbook, 'sheet')[sheetIndex]?.getAttribute('r:id');
+  const target =
+    all(parse(part(zip, 'xl/_rels/workbook.xml.rels')), 'Relationship')
+      .find((link) => link.getAttribute('Id') === id)
+      ?.getAttribute('Target') ?? '';
+  const xml = part(zip, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
+  const sheet = parse(xml.replace(/<((?:\w+:)?sheetData)>[^]*<\/\1>/, ''));
+  const value = (element: string, name: string) => all(sheet, element)[0]?.getAttribute(name) ?? undefined;
+  const margin = (side: string) => Number(value('pageMargins', side) ?? 0.7) * 72;
+  const breaks = (name: string) =>
+    new Set(all(all(sheet, name)[0], 'brk').map((item) => Number(item.getAttribute('id'))));
+  const named = (name: string) =>
+    all(workbook, 'definedName').find(
+      (item) =>
+        item.getAttribute('name') === `_xlnm.${name}` &&
+        item.getAttribute('localSheetId') === String(sheetIndex),
+    )?.textContent ?? '';
+  const paper = PAPERS[value('pageSetup', 'paperSize') ?? ''] ?? defaultPaper;
+  const titles = /!\$?(\d+):\$?(\d+)/.exec(named('Print_Titles'));
+  return {
+    paper:
+      value('pageSetup', 'orientation') === 'landscape'
+        ? { width: paper.height, height: paper.width }
+        : paper,
+    margins: { left: margin('left'), right: margin('right'), top: margin('top'), bottom: margin('bottom') },
+    scale: Number(value('pageSetup', 'scale') ?? 100) / 100,
+    /** Zero when the sheet may run to any length. */
+    pagesTall: /1|true/.test(value('pageSetUpPr', 'fitToPage') ?? '')
+      ? Number(value('pageSetup', 'fitToHeight') ?? 1)
+      : 0,
+    rowBreaks: breaks('rowBreaks'),
+    columnBreaks: breaks('colBreaks'),
+    areas: [
+      ...named('Print_Area')
+        .replaceAll('$', '')
+        .matchAll(/!([A-Z\d:]+)(?=,|$)/g),
+    ].map((match) => match[1]!),
+    titleRows: titles && { first: Number(titles[1]), last: Number(titles[2]) },
+  };
+}

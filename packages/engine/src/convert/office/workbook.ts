@@ -1,0 +1,164 @@
+import { utils } from '@e965/xlsx';
+import { XlsxWorkbook, type Worksheet } from '@silurus/ooxml/xlsx';
+import type { Size } from '@wireless-printing/core/geometry';
+import type { Bytes, EngineContext } from '../../context.ts';
+import type { CanvasPdf } from '../canvas/canvas-pdf.ts';
+import { scratchCanvas } from '../canvas/resources.ts';
+import type { LoadOptions } from './load-options.ts';
+import { readPageSetup } from './page-setup.ts';
+import { lengthOf, paginate, type Span } from './paginate.ts';
+
+/** The renderer always draws row and column headings of this size, which are cropped away. */
+const HEADINGS = { x: 50, y: 22 };
+const POINTS_PER_PIXEL = 0.75;
+/** A sheet that would be smaller than this at the paper's width runs across several pages. */
+const SMALLEST_SCALE = 0.4;
+
+function gridOf(sheet: Worksheet) {
+  const ruler = scratchCanvas(1, 1);
+  const digit = Math.round(
+    ((sheet.defaultFontSize ?? 11) / POINTS_PER_PIXEL) *
+      (/calibri/i.test(sheet.defaultFontFamily ?? 'calibri') ? 0.507 : 0.556),
+  );
+  const characters = (column: number) =>
+    sheet.colWidths[column] ??
+    sheet.colWidthRanges?.find(({ min, max }) => column >= min && column <= max)?.width ??
+    sheet.defaultColWidth;
+  ruler.font = `${(sheet.defaultFontSize ?? 11) / POINTS_PER_PIXEL}px sans-serif`;
+  const width = (column: number) => (sheet.colHidden?.[column] ? 0 : Math.round(characters(column) * digit));
+  const height = (row: number) =>
+    Math.round((sheet.rowHeights[row] ?? sheet.defaultRowHeight) / POINTS_PER_PIXEL);
+  const used = { rows: 0, columns: 0 };
+  const reach = (row: number, column: number) => {
+    used.rows = Math.max(used.rows, row);
+    used.columns = Math.max(used.columns, column);
+  };
+  const merged = new Set(sheet.mergeCells.map(({ top, left }) => `${top},${left}`));
+  for (const { cells } of sheet.rows) {
+    const filled = cells.filter(({ value }) => value.type !== 'empty');
+    const last = filled.at(-1);
+    if (!last) continue;
+    let column = last.col;
+    // A row's last text runs on over the empty cells after it.
+    if (last.value.type === 'text' && !merged.has(`${last.row},${last.col}`) && height(last.row) < 30) {
+      let left = ruler.measureText(last.value.text).width - width(column);
+      while (left > 0 && column < last.col + 20) left -= width(++column);
+    }
+    reach(last.row, column);
+  }
+  for (const { bottom, right } of sheet.mergeCells) if (right < 256) reach(bottom, right);
+  for (const { toRow, toCol } of [...sheet.images, ...sheet.charts, ...(sheet.shapeGroups ?? [])])
+    reach(toRow + 1, toCol + 1);
+  return { width, height, used };
+}
+
+function areaOf(reference: string, used: { rows: number; columns: number }) {
+  const { s: start, e: end } = utils.decode_range(reference);
+  return {
+    rows: { first: Math.max(1, start.r + 1), last: end.r < 0 ? used.rows : Math.min(end.r + 1, used.rows) },
+    columns: { first: Math.max(1, start.c + 1), last: end.c < 0 ? used.columns : end.c + 1 },
+  };
+}
+
+export async function drawWorkbook(
+  bytes: Bytes,
+  options: LoadOptions,
+  paper: Size,
+  pdf: CanvasPdf,
+  context: EngineContext,
+) {
+  const workbook = await XlsxWorkbook.load(bytes.slice().buffer, options);
+
+  async function drawSheet(index: number) {
+    const sheet = await workbook.getWorksheet(index);
+    if (sheet.parseError) throw new Error(sheet.parseError);
+    sheet.showGridlines = false;
+    const setup = readPageSetup(bytes, index, paper);
+    const { margins, titleRows } = setup;
+    const room = {
+      width: setup.paper.width - margins.left - margins.right,
+      height: setup.paper.height - margins.top - margins.bottom,
+    };
+    const { width, height, used } = gridOf(sheet);
+
+    async function drawCells(rows: Span, columns: Span) {
+      const drawing = pdf.startDrawing();
+      const crop = {
+        x: sheet.rightToLeft ? 0 : HEADINGS.x,
+        y: HEADINGS.y,
+        width: lengthOf(columns, width) + 1,
+        height: lengthOf(rows, height) + 1,
+      };
+      const viewport = {
+        row: rows.first,
+        col: columns.first,
+        rows: rows.last - rows.first + 1,
+        cols: columns.last - columns.first + 1,
+      };
+      // The headings' own letters and numbers would be hidden by the crop, but still found by a search.
+      const fillText = drawing.context.fillText;
+      drawing.context.fillText = (text, x, y, maxWidth) => {
+        const at = drawing.context.getTransform().transformPoint({ x, y });
+        const inside = sheet.rightToLeft ? at.x < crop.width : at.x >= HEADINGS.x;
+        if (inside && at.y >= HEADINGS.y) fillText(text, x, y, maxWidth);
+      };
+      await workbook.renderViewport(drawing.canvas, index, viewport, {
+        width: crop.width + HEADINGS.x,
+        height: 2 * crop.height + HEADINGS.y,
+        dpr: 1,
+        freezeRows: 0,
+        freezeCols: 0,
+        // Rows grow to fit wrapped text only as they are drawn.
+        onTextRun: (run) => {
+          if (run.row <= rows.last) crop.height = Math.max(crop.height, run.y + run.height - HEADINGS.y);
+        },
+      });
+      return { drawing, crop };
+    }
+
+    const whole = { rows: { first: 1, last: used.rows }, columns: { first: 1, last: used.columns } };
+    for (const area of setup.areas.length
+      ? setup.areas.map((reference) => areaOf(reference, used))
+      : [whole]) {
+      const widest = Math.max(
+        ...paginate(area.columns, width, () => Infinity, setup.columnBreaks).map((span) =>
+          lengthOf(span, width),
+        ),
+      );
+      const tall = setup.pagesTall ? (room.height * setup.pagesTall) / lengthOf(area.rows, height) : Infinity;
+      const fitted = Math.max(room.width / widest, SMALLEST_SCALE * POINTS_PER_PIXEL);
+      const scale = Math.min(setup.scale * POINTS_PER_PIXEL, fitted, tall);
+      const titlesBefore = (first: number) => (titleRows && first > titleRows.last ? [titleRows] : []);
+      const roomBelowTitles = (first: number) =>
+        titlesBefore(first).reduce((left, span) => left - lengthOf(span, height), room.height / scale);
+      for (const columns of paginate(area.columns, width, () => room.width / scale, setup.columnBreaks)) {
+        for (const rows of paginate(area.rows, height, roomBelowTitles, setup.rowBreaks)) {
+          await context.checkpoint({
+            done: index + rows.first / (area.rows.last + 1),
+            total: workbook.sheetCount,
+          });
+          const blocks = [];
+          for (const span of [...titlesBefore(rows.first), rows]) blocks.push(await drawCells(span, columns));
+          const fit = Math.min(scale, room.height / blocks.reduce((sum, { crop }) => sum + crop.height, 0));
+          let y = margins.top;
+          await pdf.addPage(
+            setup.paper,
+            blocks.map((block) => {
+              const x = margins.left + (sheet.rightToLeft ? room.width - block.crop.width * fit : 0);
+              const placement = { ...block, scale: fit, x, y };
+              y += block.crop.height * fit;
+              return placement;
+            }),
+          );
+        }
+      }
+    }
+  }
+
+  try {
+    for (let index = 0; index < workbook.sheetCount; index++)
+      if (!workbook.isHidden(index)) await drawSheet(index);
+  } finally {
+    workbook.destroy();
+  }
+}
