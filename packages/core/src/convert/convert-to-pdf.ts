@@ -1,0 +1,212 @@
+import { throwIfCancelled, type WorkOptions } from '../async.ts';
+import { pdfModule, type PdfSource } from '../engine/pdf.ts';
+import { picturesModule, type PictureFile } from '../engine/pictures.ts';
+import { recogniseModule } from '../engine/recognise.ts';
+import { AppError, hasCode } from '../errors.ts';
+import type { Size } from '../geometry.ts';
+import { newId } from '../ids.ts';
+import type { ConversionNote } from '../model/document.ts';
+import type { IncomingFile } from '../ports/files.ts';
+import { withTemporaryFolder } from '../storage/paths.ts';
+import type { ConvertPorts } from './converter.ts';
+import { CONVERTERS } from './converters.ts';
+import { isPicture, type FormatId } from './formats.ts';
+
+const MAX_NESTING = 3;
+/** The longest side of a decoded HEIC: a 48-megapixel photo's. */
+const MAX_HEIC_SIDE = 8192;
+
+/** Gives a locked file's password, or rejects. `wrong` says that the last answer did not open it. */
+export type AskPassword = (file: { name: string; wrong: boolean }) => Promise<string>;
+
+export interface ConvertOptions extends WorkOptions {
+  /** Portrait, in points. */
+  paper: Size;
+  askPassword?: AskPassword;
+}
+
+export interface RecognisedFile extends IncomingFile {
+  format: FormatId;
+}
+
+export interface Converted {
+  notes: ConversionNote[];
+  /** The password of the first input that needed one. The PDF itself is unlocked. */
+  password?: string;
+}
+
+interface Job extends ConvertOptions {
+  ports: ConvertPorts;
+  folder: string;
+  depth: number;
+  result: Converted;
+}
+
+/** For callers that have one password at most, and nobody to ask. */
+export const onlyPassword =
+  (password: string | undefined): AskPassword =>
+  async ({ wrong }) => {
+    if (wrong || !password) throw new AppError(wrong ? 'common.passwordWrong' : 'common.passwordNeeded');
+    return password;
+  };
+
+/** Runs `open` without a password, then with each one that the user gives until one works. */
+export async function withPassword<T>(
+  name: string,
+  ask: AskPassword | undefined,
+  open: (password: string | undefined) => Promise<T>,
+): Promise<{ value: T; password: string | undefined }> {
+  let password: string | undefined;
+  for (;;) {
+    try {
+      return { value: await open(password), password };
+    } catch (error) {
+      if (!ask || !hasCode(error, 'common.passwordNeeded', 'common.passwordWrong')) throw error;
+      password = await ask({ name, wrong: password !== undefined });
+    }
+  }
+}
+
+export async function recognise(
+  { engine }: Pick<ConvertPorts, 'engine'>,
+  { path, name }: IncomingFile,
+  signal?: AbortSignal,
+): Promise<RecognisedFile> {
+  return { path, name, format: await engine.call(recogniseModule, 'recognise', { path, name }, { signal }) };
+}
+
+/** Makes one PDF of the files, in order. The inputs are left as they are. */
+export async function convertToPdf(
+  ports: ConvertPorts,
+  inputs: IncomingFile[],
+  options: ConvertOptions & { outputPath: string },
+): Promise<Converted> {
+  return withTemporaryFolder(ports.files, async (folder) => {
+    const result: Converted = { notes: [] };
+    result.notes = await convertAll(
+      { ...options, ports, folder, depth: 0, result },
+      inputs,
+      options.outputPath,
+    );
+    return result;
+  });
+}
+
+async function convertAll(job: Job, inputs: IncomingFile[], outputPath: string, skipFailures = false) {
+  const { ports, signal } = job;
+  if (job.depth > MAX_NESTING) throw new AppError('convert.nestedTooDeep', { limit: MAX_NESTING });
+  const skipped: string[] = [];
+  const skip = (file: IncomingFile) => (error: unknown) => {
+    if (!skipFailures || hasCode(error, 'common.cancelled', 'common.diskFull', 'convert.archiveTooLarge'))
+      throw error;
+    skipped.push(file.name);
+  };
+
+  const files: RecognisedFile[] = [];
+  for (const input of inputs)
+    await recognise(ports, input, signal).then((file) => files.push(file), skip(input));
+
+  const runs = inRuns(files);
+  const sources: PdfSource[] = [];
+  const notes: ConversionNote[] = [];
+  const convert = async (run: Run, index: number) => {
+    const onProgress: Job['onProgress'] = ({ done, total }) =>
+      job.onProgress?.(
+        runs.length === 1 ? { done, total } : { done: index + done / total, total: runs.length },
+      );
+    throwIfCancelled(signal);
+    const part = await convertRun({ ...job, onProgress }, run);
+    sources.push(part.source);
+    notes.push(...part.notes);
+  };
+  for (const [index, run] of runs.entries()) {
+    await convert(run, index).catch(async (error: unknown) => {
+      if (!skipFailures || run.length === 1) return skip(run[0])(error);
+      // One bad picture should not cost the others of its run.
+      for (const file of run) await convert([file], index).catch(skip(file));
+    });
+  }
+
+  const [first] = sources;
+  if (!first) throw new AppError('convert.nothingPrintable');
+  if (sources.length > 1 || first.password)
+    await ports.engine.call(pdfModule, 'merge', { sources, outputPath }, { signal });
+  else if (inputs.some(({ path }) => path === first.path)) await ports.files.copy(first.path, outputPath);
+  else await ports.files.move(first.path, outputPath);
+  return mergeNotes(skipped.length ? [...notes, { code: 'filesSkipped', names: skipped }] : notes);
+}
+
+type Run = [RecognisedFile, ...RecognisedFile[]];
+
+/** Neighbouring pictures go into one PDF together, which saves merging them. */
+function inRuns(files: RecognisedFile[]): Run[] {
+  const runs: Run[] = [];
+  for (const file of files) {
+    const last = runs[runs.length - 1];
+    if (last && isPicture(last[0].format) && isPicture(file.format)) last.push(file);
+    else runs.push([file]);
+  }
+  return runs;
+}
+
+async function convertRun(job: Job, run: Run): Promise<{ source: PdfSource; notes: ConversionNote[] }> {
+  const { ports, paper, signal, onProgress } = job;
+  const [file] = run;
+  const folder = `${job.folder}/${newId()}`;
+  const outputPath = `${folder}/out.pdf`;
+  const work = { signal, onProgress };
+
+  if (isPicture(file.format)) {
+    const pictures = await decodablePictures(job, run, folder);
+    await ports.engine.call(picturesModule, 'toPdf', { pictures, paper, outputPath }, work);
+    return { source: { path: outputPath }, notes: [] };
+  }
+
+  const convertInner = (inner: IncomingFile[], options?: { skipFailures: boolean }) =>
+    convertAll({ ...job, depth: job.depth + 1 }, inner, outputPath, options?.skipFailures);
+  const { value, password } = await withPassword(file.name, job.askPassword, async (password) => {
+    if (file.format === 'pdf') {
+      const source = { path: file.path, password };
+      await ports.engine.call(pdfModule, 'inspect', { source }, { signal });
+      return { source, notes: [] };
+    }
+    const converter = CONVERTERS[file.format];
+    if (!converter) throw new AppError('common.unsupported');
+    const notes = await converter({
+      ...ports,
+      ...file,
+      outputPath,
+      paper,
+      password,
+      folder,
+      work,
+      convertInner,
+    });
+    return { source: { path: outputPath }, notes };
+  });
+  job.result.password ??= password;
+  return value;
+}
+
+/** HEIC is turned into JPEG first, because only the system can decode it. */
+async function decodablePictures({ ports, signal }: Job, run: Run, folder: string) {
+  const pictures: PictureFile[] = [];
+  for (const { path, format } of run) {
+    throwIfCancelled(signal);
+    if (format === 'heic') {
+      const jpegPath = `${folder}/${pictures.length}.jpg`;
+      await ports.convertToJpeg(path, jpegPath, MAX_HEIC_SIDE).catch((cause: unknown) => {
+        throw new AppError('convert.undecodable', { format: 'HEIC' }, { cause });
+      });
+      pictures.push({ path: jpegPath, format: 'jpeg' });
+    } else if (isPicture(format)) pictures.push({ path, format });
+  }
+  return pictures;
+}
+
+function mergeNotes(notes: ConversionNote[]): ConversionNote[] {
+  return [...new Set(notes.map(({ code }) => code))].map((code) => ({
+    code,
+    names: [...new Set(notes.flatMap((note) => (note.code === code ? note.names : [])))],
+  }));
+}

@@ -1,0 +1,33 @@
+import type { WorkOptions } from '../async.ts';
+import type { Size } from '../geometry.ts';
+import type { ConversionNote } from '../model/document.ts';
+import type { Engine } from '../ports/engine.ts';
+import type { Files, IncomingFile } from '../ports/files.ts';
+import type { HtmlRenderer } from '../ports/html-renderer.ts';
+import type { FormatId } from './formats.ts';
+
+export interface ConvertPorts {
+  files: Files;
+  engine: Engine;
+  htmlRenderer: HtmlRenderer;
+  /** The system's decoder, for HEIC: writes an upright JPEG. */
+  convertToJpeg(path: string, outputPath: string, maxSide: number): Promise<void>;
+}
+
+/** One file to turn into a PDF, with all that a converter may use. */
+export interface Conversion extends IncomingFile, ConvertPorts {
+  format: FormatId;
+  outputPath: string;
+  /** For files that name no paper of their own. Portrait, in points. */
+  paper: Size;
+  /** Absent on the first try: reject with `common.passwordNeeded` to be called again with one. */
+  password?: string;
+  /** A scratch folder that is removed afterwards. */
+  folder: string;
+  work: WorkOptions;
+  /** Converts files found inside this one, or its decrypted form, to `outputPath`. */
+  convertInner(files: IncomingFile[], options?: { skipFailures: boolean }): Promise<ConversionNote[]>;
+}
+
+/** Writes an unlocked PDF at `outputPath` and gives what Preview should say about it. */
+export type Converter = (conversion: Conversion) => Promise<ConversionNote[]>;
