@@ -2,6 +2,7 @@ export const numbers = (...values: number[]) =>
   values.map((value) => (Number.isFinite(value) ? Math.round(value * 1e4) / 1e4 : 0)).join(' ');
 export const concat = ({ a, b, c, d, e, f }: DOMMatrix) => `${numbers(a, b, c, d, e, f)} cm`;
 
+type Radius = number | DOMPointInit;
 type Point = [x: number, y: number];
 const apply = (m: DOMMatrix, [x, y]: Point): Point => [m.a * x + m.c * y + m.e, m.b * x + m.d * y + m.f];
 const TURN = 2 * Math.PI;
@@ -65,8 +66,31 @@ export function createPath(transform: () => DOMMatrix) {
     lineTo(x1 + reach * Math.cos(before), y1 + reach * Math.sin(before));
     quadraticCurveTo(x1, y1, x1 + reach * Math.cos(after), y1 + reach * Math.sin(after));
   }
+  function roundRect(x: number, y: number, width: number, height: number, radii: Radius | Radius[] = 0) {
+    const given = [radii]
+      .flat()
+      .map((radius) => (typeof radius === 'number' ? { x: radius, y: radius } : radius));
+    const [topLeft, topRight = topLeft, bottomRight = topLeft, bottomLeft = topRight] = given;
+    [topLeft, topRight, bottomRight, bottomLeft].forEach((radius, corner) => {
+      const rx = Math.min(radius?.x ?? 0, width / 2);
+      const ry = Math.min(radius?.y ?? 0, height / 2);
+      if (corner === 0) add('m', [x, y + ry]);
+      const from = ((corner + 2) * TURN) / 4;
+      ellipse(
+        corner % 3 ? x + width - rx : x + rx,
+        corner < 2 ? y + ry : y + height - ry,
+        rx,
+        ry,
+        0,
+        from,
+        from + TURN / 4,
+      );
+    });
+    add('h');
+  }
   return {
     methods: {
+      roundRect,
       beginPath: () => void (segments = []),
       closePath: () => void (segments.length && add('h')),
       moveTo: (x: number, y: number) => add('m', [x, y]),

@@ -1,4 +1,3 @@
-import { read, write } from '@e965/xlsx';
 import { DocxDocument } from '@silurus/ooxml/docx';
 import { PptxPresentation } from '@silurus/ooxml/pptx';
 import type { OfficeKind } from '@wireless-printing/core/engine/office';
@@ -8,6 +7,8 @@ import type { Bytes, EngineContext } from '../../context.ts';
 import { createCanvasPdf, type CanvasPdf } from '../canvas/canvas-pdf.ts';
 import { metricMatch } from '../canvas/fonts.ts';
 import { loadOptions, type LoadOptions } from './load-options.ts';
+import { unlockStandard } from './standard-encryption.ts';
+import { toXlsx } from './to-xlsx.ts';
 import { drawWorkbook } from './workbook.ts';
 
 const EMU_PER_POINT = 12_700;
@@ -62,11 +63,6 @@ async function drawSlides(bytes: Bytes, options: LoadOptions, pdf: CanvasPdf, co
   }
 }
 
-function toXlsx(bytes: Bytes): Bytes {
-  const workbook = read(bytes, { cellNF: true, cellStyles: true, cellFormula: false });
-  return new Uint8Array(write(workbook, { type: 'array', bookType: 'xlsx' }) as ArrayBuffer);
-}
-
 function refusal(error: unknown): AppError {
   if (isAppError(error)) return error;
   const { code = '', message = '' } = error as { code?: string; message?: string };
@@ -76,7 +72,7 @@ function refusal(error: unknown): AppError {
 
 /** Lays out an Office file that is in memory. Readers of other formats can translate to one and call this. */
 export async function officeToPdf(
-  source: Bytes,
+  file: Bytes,
   { kind, paper, password }: { kind: OfficeKind; paper: Size; password?: string },
   context: EngineContext,
 ) {
@@ -84,6 +80,7 @@ export async function officeToPdf(
   const valuesOnly = kind === 'workbook';
   const options = await loadOptions(valuesOnly ? 'xlsx' : kind, password, context);
   try {
+    const source = unlockStandard(file, password);
     if (kind === 'docx') await drawDocument(source, options, pdf, context);
     else if (kind === 'pptx') await drawSlides(source, options, pdf, context);
     else await drawWorkbook(valuesOnly ? toXlsx(source) : source, options, paper, pdf, context);

@@ -53,6 +53,8 @@ export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper:
     pagesTall: /1|true/.test(value('pageSetUpPr', 'fitToPage') ?? '')
       ? Number(value('pageSetup', 'fitToHeight') ?? 1)
       : 0,
+    header: { text: all(sheet, 'oddHeader')[0]?.textContent ?? '', margin: margin('header') },
+    footer: { text: all(sheet, 'oddFooter')[0]?.textContent ?? '', margin: margin('footer') },
     rowBreaks: breaks('rowBreaks'),
     columnBreaks: breaks('colBreaks'),
     areas: [

@@ -4,6 +4,7 @@ import type { Size } from '@wireless-printing/core/geometry';
 import type { Bytes, EngineContext } from '../../context.ts';
 import type { CanvasPdf } from '../canvas/canvas-pdf.ts';
 import { scratchCanvas } from '../canvas/resources.ts';
+import { expandHeader } from './header-footer.ts';
 import type { LoadOptions } from './load-options.ts';
 import { readPageSetup } from './page-setup.ts';
 import { lengthOf, paginate, type Span } from './paginate.ts';
@@ -13,6 +14,7 @@ const HEADINGS = { x: 50, y: 22 };
 const POINTS_PER_PIXEL = 0.75;
 /** A sheet that would be smaller than this at the paper's width runs across several pages. */
 const SMALLEST_SCALE = 0.4;
+const MARGIN_TEXT = 10;
 
 function gridOf(sheet: Worksheet) {
   const ruler = scratchCanvas(1, 1);
@@ -69,7 +71,8 @@ export async function drawWorkbook(
 ) {
   const workbook = await XlsxWorkbook.load(bytes.slice().buffer, options);
 
-  async function drawSheet(index: number) {
+  /** Finds a sheet's pages, and gives a function that draws each. */
+  async function planSheet(index: number) {
     const sheet = await workbook.getWorksheet(index);
     if (sheet.parseError) throw new Error(sheet.parseError);
     sheet.showGridlines = false;
@@ -103,19 +106,53 @@ export async function drawWorkbook(
         if (inside && at.y >= HEADINGS.y) fillText(text, x, y, maxWidth);
       };
       await workbook.renderViewport(drawing.canvas, index, viewport, {
-        width: crop.width + HEADINGS.x,
+        width: (sheet.rightToLeft ? 1 : 2) * crop.width + HEADINGS.x,
         height: 2 * crop.height + HEADINGS.y,
         dpr: 1,
         freezeRows: 0,
         freezeCols: 0,
         // Rows grow to fit wrapped text only as they are drawn.
         onTextRun: (run) => {
+          if (!sheet.rightToLeft && run.col <= columns.last)
+            crop.width = Math.max(crop.width, run.x + run.width - HEADINGS.x);
           if (run.row <= rows.last) crop.height = Math.max(crop.height, run.y + run.height - HEADINGS.y);
         },
       });
       return { drawing, crop };
     }
 
+    function drawMargins(page: number, pages: number) {
+      const drawing = pdf.startDrawing();
+      const pen = drawing.context;
+      const now = new Date();
+      const fields = {
+        P: page,
+        N: pages,
+        A: sheet.name,
+        D: now.toLocaleDateString(),
+        T: now.toLocaleTimeString(),
+      };
+      const places = {
+        left: margins.left,
+        center: margins.left + room.width / 2,
+        right: margins.left + room.width,
+      };
+      pen.font = `${MARGIN_TEXT}px Arial`;
+      for (const band of [setup.header, setup.footer]) {
+        for (const align of ['left', 'center', 'right'] as const) {
+          const lines = expandHeader(band.text, fields)[align].split('\n');
+          const top =
+            band === setup.header
+              ? band.margin
+              : setup.paper.height - band.margin - lines.length * MARGIN_TEXT;
+          pen.textAlign = align;
+          lines.forEach((line, at) => pen.fillText(line, places[align], top + (at + 1) * MARGIN_TEXT));
+        }
+      }
+      return { drawing, scale: 1 };
+    }
+
+    const pages: ((page: number, pages: number) => Promise<void>)[] = [];
     const whole = { rows: { first: 1, last: used.rows }, columns: { first: 1, last: used.columns } };
     for (const area of setup.areas.length
       ? setup.areas.map((reference) => areaOf(reference, used))
@@ -133,31 +170,35 @@ export async function drawWorkbook(
         titlesBefore(first).reduce((left, span) => left - lengthOf(span, height), room.height / scale);
       for (const columns of paginate(area.columns, width, () => room.width / scale, setup.columnBreaks)) {
         for (const rows of paginate(area.rows, height, roomBelowTitles, setup.rowBreaks)) {
-          await context.checkpoint({
-            done: index + rows.first / (area.rows.last + 1),
-            total: workbook.sheetCount,
-          });
-          const blocks = [];
-          for (const span of [...titlesBefore(rows.first), rows]) blocks.push(await drawCells(span, columns));
-          const fit = Math.min(scale, room.height / blocks.reduce((sum, { crop }) => sum + crop.height, 0));
-          let y = margins.top;
-          await pdf.addPage(
-            setup.paper,
-            blocks.map((block) => {
-              const x = margins.left + (sheet.rightToLeft ? room.width - block.crop.width * fit : 0);
-              const placement = { ...block, scale: fit, x, y };
-              y += block.crop.height * fit;
+          pages.push(async (page, total) => {
+            const blocks = [];
+            for (const span of [...titlesBefore(rows.first), rows])
+              blocks.push(await drawCells(span, columns));
+            const fit = Math.min(scale, room.height / blocks.reduce((sum, { crop }) => sum + crop.height, 0));
+            const shown = Math.min(fit, ...blocks.map(({ crop }) => room.width / crop.width));
+            let y = margins.top;
+            const placements = blocks.map((block) => {
+              const x = margins.left + (sheet.rightToLeft ? room.width - block.crop.width * shown : 0);
+              const placement = { ...block, scale: shown, x, y };
+              y += block.crop.height * shown;
               return placement;
-            }),
-          );
+            });
+            await pdf.addPage(setup.paper, [drawMargins(page, total), ...placements]);
+          });
         }
       }
     }
+    return pages;
   }
 
   try {
+    const pages = [];
     for (let index = 0; index < workbook.sheetCount; index++)
-      if (!workbook.isHidden(index)) await drawSheet(index);
+      if (!workbook.isHidden(index)) pages.push(...(await planSheet(index)));
+    for (const [done, draw] of pages.entries()) {
+      await context.checkpoint({ done, total: pages.length });
+      await draw(done + 1, pages.length);
+    }
   } finally {
     workbook.destroy();
   }
