@@ -1,9 +1,18 @@
 import type { Converter } from './converter.ts';
 import type { FormatId } from './formats.ts';
+import { convertLockedOffice, convertOffice } from './office.ts';
 
 /** How each format becomes a PDF. PDFs and pictures have no line: `convertToPdf` takes them in runs. */
 export const CONVERTERS: Partial<Record<FormatId, Converter>> = {
   // Office
+  docx: convertOffice('docx'),
+  pptx: convertOffice('pptx'),
+  xlsx: convertOffice('xlsx'),
+  lockedOffice: convertLockedOffice,
+  xls: convertOffice('workbook'),
+  xlsb: convertOffice('workbook'),
+  ods: convertOffice('workbook'),
+  fods: convertOffice('workbook'),
 
   // Text, mail and archives
 };

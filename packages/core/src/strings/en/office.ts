@@ -1,6 +1,4 @@
 export default {
-  fontReplaced: 'Some fonts were replaced, so lines may break differently: {{fonts}}',
-  valuesOnly: 'This spreadsheet is shown without its colours, borders, charts and pictures.',
   errors: {
     oldEncryption:
       'This file is locked in a way that cannot be opened here. Save it again without a password, or as a PDF.',

@@ -31,7 +31,7 @@ export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper:
   const xml = part(zip, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
   const sheet = parse(xml.replace(/<((?:\w+:)?sheetData)>[^]*<\/\1>/, ''));
   const value = (element: string, name: string) => all(sheet, element)[0]?.getAttribute(name) ?? undefined;
-  const margin = (side: string) => Number(value('pageMargins', side) ?? 0.7) * 72;
+  const margin = (side: string, inches = 0.7) => Number(value('pageMargins', side) ?? inches) * 72;
   const breaks = (name: string) =>
     new Set(all(all(sheet, name)[0], 'brk').map((item) => Number(item.getAttribute('id'))));
   const named = (name: string) =>
@@ -53,8 +53,8 @@ export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper:
     pagesTall: /1|true/.test(value('pageSetUpPr', 'fitToPage') ?? '')
       ? Number(value('pageSetup', 'fitToHeight') ?? 1)
       : 0,
-    header: { text: all(sheet, 'oddHeader')[0]?.textContent ?? '', margin: margin('header') },
-    footer: { text: all(sheet, 'oddFooter')[0]?.textContent ?? '', margin: margin('footer') },
+    header: { text: all(sheet, 'oddHeader')[0]?.textContent ?? '', margin: margin('header', 0.3) },
+    footer: { text: all(sheet, 'oddFooter')[0]?.textContent ?? '', margin: margin('footer', 0.3) },
     rowBreaks: breaks('rowBreaks'),
     columnBreaks: breaks('colBreaks'),
     areas: [
