@@ -8,6 +8,7 @@ const project = (name: string, include: string, exclude: string[] = []) => ({
 
 export default defineConfig({
   test: {
+    globalSetup: ['testing/src/global-setup.ts'],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [

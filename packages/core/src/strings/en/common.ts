@@ -25,6 +25,8 @@ export default {
     tooManyPixels: 'This picture has more than {{limit}} megapixels, the most that can be opened.',
     passwordNeeded: 'This file is locked. It needs its password.',
     passwordWrong: 'That password does not open this file.',
+    noChromium: 'This file needs Chromium or Chrome. Install one, or set CHROMIUM to its path.',
+    notAFile: 'There is no file at {{path}}.',
     engineStopped: 'The device ran out of memory for this document. Close other apps and try again.',
     noWebAssembly:
       'Lockdown Mode stops this app from drawing documents. Exclude the app in Settings, under Privacy & Security. Whole PDFs still print through the system dialog.',

@@ -1,0 +1,37 @@
+import { AppError } from '@wireless-printing/core/errors';
+import { MAX_IMAGE_PIXELS } from '@wireless-printing/core/limits';
+import type { Bytes, ImageCodecs } from '@wireless-printing/engine/context';
+
+// Loaded late, because printing a PDF never needs it.
+const loadSharp = async () => (await import('sharp')).default;
+
+export const nodeImageCodecs: ImageCodecs = {
+  async decode(bytes, { maxSide } = {}) {
+    const sharp = await loadSharp();
+    const { data, info } = await sharp(bytes, {
+      autoOrient: true,
+      failOn: 'truncated',
+      limitInputPixels: MAX_IMAGE_PIXELS,
+    })
+      .resize({ width: maxSide, height: maxSide, fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .toColourspace('srgb')
+      .ensureAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true })
+      .catch(() => {
+        throw new AppError('common.damaged');
+      });
+    const pixels = new Uint8ClampedArray(data.buffer as ArrayBuffer, data.byteOffset, data.length);
+    return { width: info.width, height: info.height, data: pixels };
+  },
+
+  async encodeJpeg({ width, height, data }, quality) {
+    const sharp = await loadSharp();
+    const jpeg = await sharp(data, { raw: { width, height, channels: 4 }, limitInputPixels: false })
+      .removeAlpha()
+      .jpeg({ quality: Math.max(1, Math.round(quality * 100)) })
+      .toBuffer();
+    return new Uint8Array(jpeg) satisfies Bytes;
+  },
+};

@@ -1,0 +1,20 @@
+import { withPage, type PdfDocument } from './document.ts';
+import { heap, withMemory } from './pdfium.ts';
+
+const utf16 = new TextDecoder('utf-16le');
+/** PDFium's mark for a hyphen that it joined a word across. */
+const SOFT_HYPHEN = /\ufffe/g;
+
+export function pageText(document: PdfDocument, index: number): string {
+  const { pdfium } = document;
+  return withPage(document, index, (page) => {
+    const textPage = pdfium.FPDFText_LoadPage(page);
+    const count = Math.max(0, pdfium.FPDFText_CountChars(textPage));
+    const text = withMemory(pdfium, (count + 1) * 2, (pointer) => {
+      const length = Math.max(0, pdfium.FPDFText_GetText(textPage, 0, count, pointer) - 1);
+      return utf16.decode(heap(pdfium).subarray(pointer, pointer + length * 2));
+    });
+    pdfium.FPDFText_ClosePage(textPage);
+    return text.replace(SOFT_HYPHEN, '');
+  });
+}
