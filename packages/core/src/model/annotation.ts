@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+/** In points from the top left of the page as a viewer shows it. */
+export const rectSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
+export type Rect = z.infer<typeof rectSchema>;
+
+/** `svgPath` is an outline to fill, in absolute M, L, C and Z, inside `width` by `height`. */
+const drawingSchema = z.object({
+  svgPath: z.string(),
+  width: z.number().positive(),
+  height: z.number().positive(),
+});
+export type Drawing = z.infer<typeof drawingSchema>;
+
+export const signatureSchema = drawingSchema.extend({
+  id: z.string(),
+  role: z.enum(['signature', 'initials']),
+  createdAt: z.iso.datetime(),
+});
+export type Signature = z.infer<typeof signatureSchema>;
+
+const colour = z.string().regex(/^#[0-9a-f]{6}$/);
+const placed = z.object({
+  id: z.string(),
+  documentId: z.string(),
+  /** Counts from 0. */
+  page: z.int().nonnegative(),
+  rect: rectSchema,
+  createdAt: z.iso.datetime(),
+});
+
+export const annotationSchema = z.discriminatedUnion('kind', [
+  placed.extend({ kind: z.literal('signature'), payload: drawingSchema.extend({ colour }) }),
+  placed.extend({
+    kind: z.literal('text'),
+    payload: z.object({ text: z.string(), fontSize: z.number().positive(), colour }),
+  }),
+  placed.extend({
+    kind: z.literal('ink'),
+    // Points are fractions of the rect, so that a stroke moves and grows with it.
+    payload: z.object({
+      points: z.array(z.tuple([z.number(), z.number()])),
+      lineWidth: z.number().positive(),
+      colour,
+    }),
+  }),
+  placed.extend({
+    kind: z.literal('area'),
+    payload: z.union([z.object({ url: z.string() }), z.object({ fieldName: z.string() })]),
+  }),
+  placed.extend({ kind: z.literal('redaction'), payload: z.object({}) }),
+]);
+export type Annotation = z.infer<typeof annotationSchema>;
+
+/** What has been done to a document since it was saved. Values go by field name; no value is an empty list. */
+export const editsSchema = z.object({
+  marks: z.array(annotationSchema),
+  values: z.record(z.string(), z.array(z.string())),
+});
+export type Edits = z.infer<typeof editsSchema>;

@@ -1,0 +1,91 @@
+import {
+  PDFObjectCopier,
+  PDFStream,
+  StandardFontEmbedder,
+  StandardFonts,
+  type PDFContext,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
+import {
+  BASELINE,
+  isPlainText,
+  isRightToLeft,
+  LINE_HEIGHT,
+  linesOf,
+} from '@wireless-printing/core/editing/text';
+import type { Rect } from '@wireless-printing/core/model/annotation';
+import { decoded, type ObjectFile } from './object-file.ts';
+import { entriesOf, inherited, listPages, viewOf } from './pages.ts';
+
+export const numbers = (...values: number[]) => values.map((value) => Number(value.toFixed(4))).join(' ');
+
+export type Typesetter = ReturnType<typeof createTypesetter>;
+
+/** Sets plain lines in Helvetica, and takes the others ready shaped from `lettering`. */
+export function createTypesetter(context: PDFContext, lettering?: { file: ObjectFile; lines: string[] }) {
+  const helvetica = StandardFontEmbedder.for(StandardFonts.Helvetica as never);
+  const font = helvetica.embedIntoContext(context);
+  const shaped = new Map<string, { key: string; ref: PDFRef; width: number }>();
+  if (lettering) {
+    const copier = PDFObjectCopier.for(lettering.file.context, context);
+    listPages(lettering.file).forEach(({ dict }, index) => {
+      const { width, height } = viewOf(dict);
+      const scale = LINE_HEIGHT / height;
+      const content = decoded(dict.context.lookup(entriesOf(dict, 'Contents')[0], PDFStream));
+      const Resources = copier.copy(inherited(dict, 'Resources') ?? context.obj({}));
+      const form = {
+        Subtype: 'Form',
+        BBox: [0, 0, width, height],
+        Matrix: [scale, 0, 0, scale, 0, 0],
+        Resources,
+      };
+      shaped.set(lettering.lines[index]!, {
+        key: `Line${index}`,
+        ref: context.register(context.flateStream(content, form)),
+        width: width * scale,
+      });
+    });
+  }
+
+  /** In font sizes. Readers do not kern, so neither does this. */
+  const widthOf = (line: string) =>
+    shaped.get(line)?.width ??
+    [...line].reduce((sum, letter) => sum + helvetica.widthOfTextAtSize(letter, 1), 0);
+
+  return {
+    font,
+    widthOf,
+    resources: context.register(
+      context.obj({
+        Font: { Helv: font },
+        XObject: Object.fromEntries([...shaped.values()].map(({ key, ref }) => [key, ref])),
+      }),
+    ),
+
+    wrap(text: string, width: number): string[] {
+      return linesOf(text).flatMap((paragraph) => {
+        if (!isPlainText(paragraph)) return [paragraph];
+        const lines: string[] = [];
+        for (const word of paragraph.split(' ')) {
+          if (lines.length > 0 && widthOf(`${lines.at(-1)} ${word}`) <= width)
+            lines.push(`${lines.pop()} ${word}`);
+          else lines.push(word);
+        }
+        return lines;
+      });
+    },
+
+    /** Operators for a space whose y runs down. `align` runs from 0, left, to 1, right. */
+    draw(lines: string[], { x, y, w }: Rect, size: number, align = 0): string {
+      const operators = lines.map((line, index) => {
+        const left = x + (align || Number(isRightToLeft(line))) * Math.max(0, w - widthOf(line) * size);
+        const top = y + index * LINE_HEIGHT * size;
+        const form = shaped.get(line);
+        if (form)
+          return `q ${numbers(size, 0, 0, -size, left, top + LINE_HEIGHT * size)} cm /${form.key} Do Q`;
+        return `BT /Helv ${numbers(size)} Tf ${numbers(1, 0, 0, -1, left, top + BASELINE * size)} Tm ${helvetica.encodeText(line)} Tj ET`;
+      });
+      return operators.join('\n');
+    },
+  };
+}
