@@ -22,3 +22,15 @@ export const clamp = (value: number, least: number, most: number): number =>
 /** The factor that makes `content` just fit inside `space`. */
 export const fitScale = (content: Size, space: Size): number =>
   Math.min(space.width / content.width, space.height / content.height);
+
+/** Measured from the top left. */
+export interface Rect extends Size {
+  x: number;
+  y: number;
+}
+
+export const turned = ({ width, height }: Size): Size => ({ width: height, height: width });
+
+/** Equal to within a millimetre. */
+export const sameSize = (a: Size, b: Size): boolean =>
+  Math.abs(a.width - b.width) < 3 && Math.abs(a.height - b.height) < 3;

@@ -21,23 +21,21 @@ export interface RasterSupport {
   sheetBack: SheetBack;
 }
 
-/** What planning needs to know of a printer, with what we have learnt about it already applied. */
+/** What planning needs to know of a printer. */
 export interface PrinterCapabilities {
   pdf: boolean;
   jpeg: { maxBytes: number; maxWidth: number; maxHeight: number } | null;
   urf: RasterSupport | null;
   pwg: RasterSupport | null;
-  gzip: boolean;
   color: boolean;
   duplex: boolean;
-  /** 1 when the printer cannot, or does not, make copies itself. */
+  /** 1 when the printer cannot make copies itself. */
   maxCopies: number;
   faceUp: boolean;
   media: Media[];
   /** Names of the sizes now loaded; empty when the printer does not say. */
   loadedMedia: string[];
   paperTypes: PrintSettings['paperType'][];
-  trays: string[];
 }
 
 /** What the printer is asked to do. Whatever is here has not been done to the file. */
@@ -45,7 +43,6 @@ export interface JobTicket {
   format: DocumentFormat;
   media: Media;
   paperType: PrintSettings['paperType'] | null;
-  tray: string | null;
   borderless: boolean;
   copies: number;
   duplex: PrintSettings['duplex'];
@@ -53,5 +50,6 @@ export interface JobTicket {
   /** Dots an inch of a raster; null for PDF and JPEG. */
   resolution: number | null;
   scaling: 'none' | 'fit' | 'fill';
-  gzip: boolean;
+  /** Only for a JPEG, which the printer has to turn itself. */
+  landscape: boolean;
 }

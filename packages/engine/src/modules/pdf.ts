@@ -4,7 +4,7 @@ import { MAX_PAGES } from '@wireless-printing/core/limits';
 import { writeFile, type Handlers } from '../context.ts';
 import { pageSize, savePdf, sharedPdf, withPdf } from '../pdf/document.ts';
 import { drawPage } from '../pdf/draw.ts';
-import { flattenFields } from '../pdf/flatten-fields.ts';
+import { flattenForPrint } from '../pdf/flatten.ts';
 import { loadPdfium } from '../pdf/pdfium.ts';
 import { pageText } from '../pdf/text.ts';
 
@@ -62,7 +62,7 @@ const handlers: Handlers<PdfCalls> = {
         await withPdf(context, source, (document) => {
           checkPageCount(pageCount + document.pageCount);
           if (pdfium.FPDF_GetFormType(document.handle)) {
-            for (let page = 0; page < document.pageCount; page++) flattenFields(document, page);
+            for (let page = 0; page < document.pageCount; page++) flattenForPrint(document, page);
           }
           if (!pdfium.FPDF_ImportPagesByIndex(handle, document.handle, 0, 0, pageCount))
             throw new AppError('common.damaged');

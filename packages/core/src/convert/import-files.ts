@@ -1,0 +1,78 @@
+import { lockModule } from '../engine/lock.ts';
+import { pdfModule } from '../engine/pdf.ts';
+import { AppError } from '../errors.ts';
+import type { Library } from '../library/library.ts';
+import { titleOfFile } from '../library/titles.ts';
+import type { Document, SourceType } from '../model/document.ts';
+import type { IncomingFile } from '../ports/files.ts';
+import { withTemporaryFolder } from '../storage/paths.ts';
+import { convertToPdf, recognise, withPassword, type ConvertOptions } from './convert-to-pdf.ts';
+import type { ConvertPorts } from './converter.ts';
+import { FORMATS, isPicture } from './formats.ts';
+
+export interface PreparedFiles {
+  /** The file to keep as the original: the input itself, or the PDF that several inputs made. */
+  path: string;
+  pdfPath: string;
+  extension: string;
+  mimeType: string;
+  notes: Document['notes'];
+  password?: string;
+}
+
+/** Gives the inputs as one PDF, which stays locked if any of them was. A lone PDF is left as it is. */
+export async function prepareFiles(
+  ports: ConvertPorts,
+  inputs: IncomingFile[],
+  folder: string,
+  options: ConvertOptions,
+): Promise<PreparedFiles> {
+  const { engine } = ports;
+  const recognised = await Promise.all(inputs.map((input) => recognise(ports, input, options.signal)));
+  const [first] = recognised;
+  if (!first) throw new AppError('common.empty');
+  const { mimeType, extensions } = FORMATS[first.format];
+
+  if (inputs.length === 1 && first.format === 'pdf') {
+    const { path } = first;
+    const inspect = (password?: string) => engine.call(pdfModule, 'inspect', { source: { path, password } });
+    const { password } = await withPassword(first.name, options.askPassword, inspect);
+    return { path, pdfPath: path, extension: 'pdf', mimeType, notes: [], password };
+  }
+
+  const outputPath = `${folder}/converted.pdf`;
+  const { notes, password } = await convertToPdf(ports, inputs, { ...options, outputPath });
+  const pdfPath = password ? `${folder}/locked.pdf` : outputPath;
+  if (password) await engine.call(lockModule, 'lock', { path: outputPath, password, outputPath: pdfPath });
+  const made = { pdfPath, notes, password };
+  if (inputs.length === 1) return { ...made, path: first.path, extension: extensions[0]!, mimeType };
+  const allPictures = recognised.every(({ format }) => isPicture(format));
+  return {
+    ...made,
+    path: pdfPath,
+    extension: 'pdf',
+    mimeType: allPictures ? 'image/*' : FORMATS.pdf.mimeType,
+  };
+}
+
+/** Makes one document of the inputs, which are used up whether or not that works. */
+export function importFiles(
+  ports: ConvertPorts & { library: Library },
+  inputs: IncomingFile[],
+  options: ConvertOptions & { sourceType: SourceType; title?: string },
+): Promise<{ document: Document; password?: string }> {
+  return withTemporaryFolder(ports.files, async (folder) => {
+    const { password, ...prepared } = await prepareFiles(ports, inputs, folder, options);
+    const source = { path: prepared.pdfPath, password };
+    const { pages, locked } = await ports.engine.call(pdfModule, 'inspect', { source }, options);
+    const title = options.title ?? titleOfFile(inputs[0]!.name);
+    const document = await ports.library.add({
+      ...prepared,
+      title,
+      locked,
+      pageCount: pages.length,
+      sourceType: options.sourceType,
+    });
+    return { document, password };
+  }).finally(() => Promise.all(inputs.map(({ path }) => ports.files.remove(path))));
+}

@@ -1,0 +1,43 @@
+import type { Size } from '../geometry.ts';
+import type { EngineModule } from '../ports/engine.ts';
+import type { Media, SheetBack } from '../printing/capabilities.ts';
+import type { JpegFacts, Side, SourcePage } from '../printing/plan.ts';
+import type { PdfSource } from './pdf.ts';
+
+export interface RasterOptions {
+  format: 'urf' | 'pwg';
+  media: Media;
+  resolution: number;
+  gray: boolean;
+  duplex: 'off' | 'long' | 'short';
+  sheetBack: SheetBack;
+  sideCount: number;
+}
+
+export interface PrintCalls {
+  /** The pages of a PDF made from pictures, each with the place of its picture. */
+  measurePictures(input: { source: PdfSource }): SourcePage[];
+  describeJpeg(input: { path: string }): JpegFacts | null;
+  /** Copies a JPEG without its metadata. */
+  stripJpeg(input: { path: string; outputPath: string }): null;
+  previewSide(input: {
+    source: PdfSource;
+    side: Side;
+    paper: Size;
+    gray: boolean;
+    width: number;
+    outputPath: string;
+  }): null;
+  /** One page of a raster stream; side 0 begins with the stream's own header. */
+  rasterSide(input: {
+    source: PdfSource;
+    side: Side;
+    index: number;
+    options: RasterOptions;
+    outputPath: string;
+  }): { size: number };
+  /** An unlocked PDF with a portrait page for each side. */
+  compose(input: { source: PdfSource; sides: Side[]; paper: Size; outputPath: string }): null;
+}
+
+export const printModule: EngineModule<PrintCalls> = { name: 'print', place: 'worker' };
