@@ -1,0 +1,166 @@
+import { mmToPoints, POINTS_PER_INCH, sameSize, type Size } from '@wireless-printing/core/geometry';
+import {
+  PRINTER_PROBLEMS,
+  type PrinterDescription,
+  type PrinterProblem,
+} from '@wireless-printing/core/ports/printer-client';
+import type {
+  Media,
+  PrinterCapabilities,
+  RasterSupport,
+  SheetBack,
+} from '@wireless-printing/core/printing/capabilities';
+import { collections, MIME_TYPES, numbers, strings, type Attributes } from './message.ts';
+
+export const EDGES = ['top', 'right', 'bottom', 'left'] as const;
+const SHEET_BACKS: SheetBack[] = ['normal', 'flipped', 'rotated', 'manual-tumble'];
+const PAPER_TYPES = { plain: /^stationery$/, photo: /^photographic/, envelope: /^envelope/ };
+const USUAL_MARGIN = 423;
+const MAX_RESOLUTION = 1200;
+const PROCESSING = 4;
+const STOPPED = 5;
+const PROBLEM_REASONS: Record<PrinterProblem, RegExp> = {
+  jam: /^media-jam/,
+  noPaper: /^media-(empty|needed)(-error)?$/,
+  coverOpen: /^(cover|door)-open/,
+  noInk: /^(toner|marker-supply)-empty(-error)?$/,
+  paused: /^paused/,
+};
+
+const hundredthsToPoints = (hundredths: number) => mmToPoints(hundredths / 100);
+const lowerCase = (attributes: Attributes, name: string) =>
+  strings(attributes, name).map((value) => value.toLowerCase());
+
+/** The size that a PWG media name spells out. */
+export function sizeOfName(name: string): Size | null {
+  const [, width, height, unit] = /_([\d.]+)x([\d.]+)(in|mm)$/.exec(name) ?? [];
+  const scale = unit === 'in' ? POINTS_PER_INCH : mmToPoints(1);
+  const size = { width: Number(width) * scale, height: Number(height) * scale };
+  return size.width > 0 && size.height > 0 && !/_(min|max)_/.test(name) ? size : null;
+}
+
+export function sizeOfMediaCol(mediaCol: Attributes | undefined): Size {
+  const [size] = collections(mediaCol, 'media-size');
+  const side = (name: string) => hundredthsToPoints(numbers(size, name)[0] ?? 0);
+  return { width: side('x-dimension'), height: side('y-dimension') };
+}
+
+export const mediaTypeFor = (
+  attributes: Attributes,
+  paperType: keyof typeof PAPER_TYPES,
+): string | undefined =>
+  strings(attributes, 'media-type-supported').find((type) => PAPER_TYPES[paperType].test(type));
+
+function mediaOf(attributes: Attributes): Media[] {
+  const offered = (edge: string) => numbers(attributes, `media-${edge}-margin-supported`);
+  const margin = (edge: string) =>
+    hundredthsToPoints(offered(edge).length ? Math.max(...offered(edge)) : USUAL_MARGIN);
+  const margins = {
+    top: margin('top'),
+    right: margin('right'),
+    bottom: margin('bottom'),
+    left: margin('left'),
+  };
+  const anyBorderless = EDGES.every((edge) => offered(edge).includes(0));
+  const database = collections(attributes, 'media-col-database');
+  const borderlessSizes = database
+    .filter((entry) => EDGES.every((edge) => numbers(entry, `media-${edge}-margin`)[0] === 0))
+    .map(sizeOfMediaCol);
+  return strings(attributes, 'media-supported').flatMap((name) => {
+    const size = sizeOfName(name);
+    if (!size) return [];
+    const listed = database.length === 0 || borderlessSizes.some((other) => sameSize(other, size));
+    return { name, size, margins, borderless: anyBorderless && listed };
+  });
+}
+
+function raster(resolutions: number[], support: Omit<RasterSupport, 'resolutions'>): RasterSupport | null {
+  const usable = resolutions.filter((dpi) => dpi >= POINTS_PER_INCH && dpi <= MAX_RESOLUTION);
+  return usable.length > 0 && (support.gray || support.color) ? { ...support, resolutions: usable } : null;
+}
+
+function urfOf(attributes: Attributes) {
+  const words = lowerCase(attributes, 'urf-supported').flatMap((value) => value.split(','));
+  const digits = (prefix: string) =>
+    words
+      .find((word) => word.startsWith(prefix))
+      ?.match(/\d+/g)
+      ?.map(Number) ?? [];
+  const sheetBack = SHEET_BACKS[(digits('dm')[0] ?? 1) - 1] ?? 'normal';
+  return raster(digits('rs'), {
+    gray: words.some((word) => /^w8\b/.test(word)),
+    color: words.includes('srgb24'),
+    sheetBack,
+  });
+}
+
+function pwgOf(attributes: Attributes) {
+  const types = lowerCase(attributes, 'pwg-raster-document-type-supported');
+  const [back] = lowerCase(attributes, 'pwg-raster-document-sheet-back');
+  const square = (attributes.get('pwg-raster-document-resolution-supported')?.values ?? []).flatMap(
+    (value) => (Array.isArray(value) && value[0] === value[1] ? value.slice(0, 1) : []),
+  );
+  const sheetBack = SHEET_BACKS.find((name) => name === back) ?? 'normal';
+  return raster(square, { gray: types.includes('sgray_8'), color: types.includes('srgb_8'), sheetBack });
+}
+
+export function capabilitiesOf(attributes: Attributes): PrinterCapabilities {
+  const takes = (format: keyof typeof MIME_TYPES) =>
+    lowerCase(attributes, 'document-format-supported').includes(MIME_TYPES[format]);
+  const most = (name: string) => numbers(attributes, name)[1] ?? 0;
+  const scalings = strings(attributes, 'print-scaling-supported');
+  // A JPEG is sent only where the printer can be told how to place it.
+  const placesJpeg =
+    scalings.includes('fit') &&
+    scalings.includes('fill') &&
+    numbers(attributes, 'orientation-requested-supported').includes(4);
+  const bin = strings(attributes, 'output-bin-default')[0];
+  const tray = lowerCase(attributes, 'printer-output-tray')[
+    Math.max(0, strings(attributes, 'output-bin-supported').indexOf(bin ?? ''))
+  ];
+  return {
+    pdf: takes('pdf'),
+    jpeg:
+      takes('jpeg') && placesJpeg
+        ? {
+            maxBytes: most('jpeg-k-octets-supported') * 1024,
+            maxWidth: most('jpeg-x-dimension-supported'),
+            maxHeight: most('jpeg-y-dimension-supported'),
+          }
+        : null,
+    urf: takes('urf') ? urfOf(attributes) : null,
+    pwg: takes('pwg') ? pwgOf(attributes) : null,
+    color: attributes.get('color-supported')?.values[0] === true,
+    duplex: strings(attributes, 'sides-supported').includes('two-sided-long-edge'),
+    maxCopies: Math.max(1, most('copies-supported')),
+    faceUp:
+      tray?.includes('stackingorder=lasttofirst') ||
+      (!tray?.includes('stackingorder=firsttolast') && bin === 'face-up'),
+    media: mediaOf(attributes),
+    loadedMedia: strings(attributes, 'media-ready'),
+    paperTypes: (['plain', 'photo', 'envelope'] as const).filter((type) => mediaTypeFor(attributes, type)),
+  };
+}
+
+export function describePrinter(attributes: Attributes): PrinterDescription {
+  const reasons = strings(attributes, 'printer-state-reasons');
+  const [state] = numbers(attributes, 'printer-state');
+  const problem = PRINTER_PROBLEMS.find((name) =>
+    reasons.some((reason) => PROBLEM_REASONS[name].test(reason)),
+  );
+  const names = ['printer-dns-sd-name', 'printer-make-and-model', 'printer-name'].flatMap((name) =>
+    strings(attributes, name),
+  );
+  const supplies = numbers(attributes, 'marker-levels').map((percent, index) => ({
+    percent,
+    name: strings(attributes, 'marker-names')[index] ?? '',
+    color: /^#[\da-f]{6}/i.exec(strings(attributes, 'marker-colors')[index] ?? '')?.[0] ?? '#808080',
+  }));
+  return {
+    name: names.find(Boolean) ?? '',
+    uuid: strings(attributes, 'printer-uuid')[0] ?? null,
+    state: problem ?? (state === STOPPED ? 'paused' : state === PROCESSING ? 'busy' : 'ready'),
+    supplies: supplies.filter(({ percent }) => percent >= 0 && percent <= 100),
+    capabilities: capabilitiesOf(attributes),
+  };
+}

@@ -1,0 +1,89 @@
+export const TAGS = {
+  integer: 0x21,
+  boolean: 0x22,
+  enum: 0x23,
+  resolution: 0x32,
+  range: 0x33,
+  collection: 0x34,
+  textWithLanguage: 0x35,
+  nameWithLanguage: 0x36,
+  endCollection: 0x37,
+  text: 0x41,
+  name: 0x42,
+  keyword: 0x44,
+  uri: 0x45,
+  charset: 0x47,
+  language: 0x48,
+  mimeType: 0x49,
+  memberName: 0x4a,
+} as const;
+export const GROUPS = { operation: 1, job: 2, end: 3, printer: 4, unsupported: 5 } as const;
+export const OPERATIONS = {
+  printJob: 0x02,
+  validateJob: 0x04,
+  createJob: 0x05,
+  sendDocument: 0x06,
+  cancelJob: 0x08,
+  getJobAttributes: 0x09,
+  getPrinterAttributes: 0x0b,
+} as const;
+export const STATUS = {
+  ok: 0,
+  badRequest: 0x400,
+  notFound: 0x406,
+  formatNotSupported: 0x40a,
+  attributesNotSupported: 0x40b,
+  formatError: 0x411,
+  operationNotSupported: 0x501,
+  unavailable: 0x502,
+  versionNotSupported: 0x503,
+  notAccepting: 0x506,
+  busy: 0x507,
+} as const;
+export const JOB_STATES = { pending: 3, processing: 5, cancelled: 7, aborted: 8, completed: 9 } as const;
+export const MIME_TYPES = {
+  pdf: 'application/pdf',
+  jpeg: 'image/jpeg',
+  urf: 'image/urf',
+  pwg: 'image/pwg-raster',
+} as const;
+
+/** A range is `[least, most]` and a resolution `[across, along, unit]`. Null is an out-of-band value. */
+export type Value = number | boolean | string | number[] | Attributes | null;
+export type Attributes = Map<string, { tag: number; values: Value[] }>;
+
+export interface Message {
+  /** Major and minor in one number, such as 0x0200. */
+  version: number;
+  /** The operation of a request, or the status of a reply. */
+  code: number;
+  requestId: number;
+  groups: { tag: number; attributes: Attributes }[];
+}
+
+export type AttributeList = Record<string, [tag: keyof typeof TAGS, ...values: Value[]] | false | null>;
+
+/** Keeps the order given, and leaves out what is false or null. */
+export const toAttributes = (list: AttributeList): Attributes =>
+  new Map(
+    Object.entries(list).flatMap(([name, entry]) =>
+      entry ? [[name, { tag: TAGS[entry[0]], values: entry.slice(1) }] as const] : [],
+    ),
+  );
+
+export const groupOf = ({ groups }: Message, tag: number): Attributes =>
+  new Map(groups.flatMap((group) => (group.tag === tag ? [...group.attributes] : [])));
+
+const valuesOf = (attributes: Attributes | undefined, name: string) => attributes?.get(name)?.values ?? [];
+
+export const strings = (attributes: Attributes | undefined, name: string): string[] =>
+  valuesOf(attributes, name).filter((value) => typeof value === 'string');
+
+/** Every number in the values, so a range gives its two ends. */
+export const numbers = (attributes: Attributes | undefined, name: string): number[] =>
+  valuesOf(attributes, name)
+    .flat()
+    .filter((value) => typeof value === 'number');
+
+export const collections = (attributes: Attributes | undefined, name: string): Attributes[] =>
+  valuesOf(attributes, name).filter((value) => value instanceof Map);

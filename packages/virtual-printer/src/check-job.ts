@@ -1,0 +1,58 @@
+import { sameSize, type Size } from '@wireless-printing/core/geometry';
+import { sizeOfMediaCol, sizeOfName } from '@wireless-printing/driverless/ipp/describe';
+import {
+  collections,
+  numbers,
+  strings,
+  TAGS,
+  type Attributes,
+} from '@wireless-printing/driverless/ipp/message';
+import type { RasterPage } from './read-raster.ts';
+
+export const paperOf = (job: Attributes): Size =>
+  sizeOfName(strings(job, 'media')[0] ?? '') ?? sizeOfMediaCol(collections(job, 'media-col')[0]);
+
+/** The first attribute whose value the printer does not advertise. */
+export function findUnsupported(job: Attributes, printer: Attributes): string | undefined {
+  if (job.has('media') && job.has('media-col')) return 'media';
+  for (const [
+    name,
+    {
+      values: [value],
+    },
+  ] of job) {
+    const supported = printer.get(`${name}-supported`);
+    if (name === 'media-size') continue;
+    if (value instanceof Map) {
+      const sizes = strings(printer, 'media-supported').map(sizeOfName);
+      const stray =
+        [...value.keys()].find((member) => !supported?.values.includes(member)) ??
+        findUnsupported(value, printer);
+      if (stray || !sizes.some((size) => size && sameSize(size, paperOf(job)))) return stray ?? 'media-size';
+    } else if (supported?.tag === TAGS.range) {
+      const [least = 0, most = 0] = numbers(printer, `${name}-supported`);
+      if (Number(value) < least || Number(value) > most) return name;
+    } else if (!supported?.values.some((offered) => String(offered) === String(value))) return name;
+  }
+  return undefined;
+}
+
+export function checkRasterPage(
+  page: RasterPage,
+  format: 'urf' | 'pwg',
+  job: Attributes,
+  printer: Attributes,
+): void {
+  const urf = strings(printer, 'urf-supported').join(',');
+  const resolutions =
+    format === 'urf'
+      ? (/RS([\d-]+)/.exec(urf)?.[1]?.split('-').map(Number) ?? [])
+      : numbers(printer, 'pwg-raster-document-resolution-supported');
+  const spaces = format === 'urf' ? urf : strings(printer, 'pwg-raster-document-type-supported').join(',');
+  const points = (pixels: number) => (pixels * 72) / page.resolution;
+  if (!resolutions.includes(page.resolution)) throw new Error('Unsupported resolution');
+  if (!(page.channels === 1 ? /\bW8|sgray_8/i : /SRGB24|srgb_8/i).test(spaces))
+    throw new Error('Unsupported colour space');
+  if (!sameSize({ width: points(page.width), height: points(page.height) }, paperOf(job)))
+    throw new Error('The page is not the size of the paper');
+}
