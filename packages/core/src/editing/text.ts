@@ -10,3 +10,5 @@ export const linesOf = (text: string): string[] => text.replace(/\t/g, ' ').spli
 /** Decided by the first letter. */
 export const isRightToLeft = (text: string): boolean =>
   /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u.test(text);
+
+export const BLACK = '#000000';

@@ -39,7 +39,7 @@ export interface PageChoice {
 /** A PDF with one page for each line, set by the `lettering` module. */
 export interface Lettering {
   path: string;
-  lines: string[];
+  lines: { text: string; colour: string }[];
 }
 
 export interface EditCalls {

@@ -31,7 +31,7 @@ function drawMark(mark: Annotation, typesetter: Typesetter): string {
       return `${rgb(colour)} RG ${numbers(lineWidth)} w 1 J 1 j\n${pathOperators(inkPath(points, mark.rect))} S`;
     }
     case 'text':
-      return `${rgb(mark.payload.colour)} rg\n${typesetter.draw(linesOf(mark.payload.text), mark.rect, mark.payload.fontSize)}`;
+      return `${rgb(mark.payload.colour)} rg\n${typesetter.draw(linesOf(mark.payload.text), mark.rect, mark.payload.fontSize, 0, mark.payload.colour)}`;
     default:
       return '';
   }

@@ -108,7 +108,16 @@ export function scrub(file: ObjectFile, kept: Page[], affected: Page[], lostAnno
   const { context, catalog } = file;
   blankBookmarks(file, new Set(affected.map(({ dict }) => dict)));
   const visited = new Set<PDFObject>();
-  for (const { dict } of kept) keepUsedResources(dict, contentOf(dict), visited);
+  for (const { dict } of kept) {
+    keepUsedResources(dict, contentOf(dict), visited);
+    for (const annotation of dictsOf(get(dict, 'Annots'))) {
+      const normal = get(get(annotation, 'AP'), 'N');
+      for (const state of normal instanceof PDFDict ? normal.values() : [normal]) {
+        const look = context.lookup(state);
+        if (look instanceof PDFStream) keepUsedResources(look.dict, latin1.decode(decoded(look)), visited);
+      }
+    }
+  }
   const form = get(catalog, 'AcroForm');
   if (form instanceof PDFDict) {
     pruneFields(form, 'Fields', new Set(kept.flatMap(({ dict }) => dictsOf(get(dict, 'Annots')))));

@@ -8,11 +8,13 @@ import {
 } from '@cantoo/pdf-lib';
 import {
   BASELINE,
+  BLACK,
   isPlainText,
   isRightToLeft,
   LINE_HEIGHT,
   linesOf,
 } from '@wireless-printing/core/editing/text';
+import type { Lettering } from '@wireless-printing/core/engine/edit';
 import type { Rect } from '@wireless-printing/core/model/annotation';
 import { decoded, type ObjectFile } from './object-file.ts';
 import { entriesOf, inherited, listPages, viewOf } from './pages.ts';
@@ -22,10 +24,14 @@ export const numbers = (...values: number[]) => values.map((value) => Number(val
 export type Typesetter = ReturnType<typeof createTypesetter>;
 
 /** Sets plain lines in Helvetica, and takes the others ready shaped from `lettering`. */
-export function createTypesetter(context: PDFContext, lettering?: { file: ObjectFile; lines: string[] }) {
+export function createTypesetter(
+  context: PDFContext,
+  lettering?: { file: ObjectFile; lines: Lettering['lines'] },
+) {
   const helvetica = StandardFontEmbedder.for(StandardFonts.Helvetica as never);
   const font = helvetica.embedIntoContext(context);
-  const shaped = new Map<string, { key: string; ref: PDFRef; width: number }>();
+  const shaped = new Map<string, { key: string; ref: PDFRef }>();
+  const widths = new Map<string, number>();
   if (lettering) {
     const copier = PDFObjectCopier.for(lettering.file.context, context);
     listPages(lettering.file).forEach(({ dict }, index) => {
@@ -35,22 +41,22 @@ export function createTypesetter(context: PDFContext, lettering?: { file: Object
       const Resources = copier.copy(inherited(dict, 'Resources') ?? context.obj({}));
       const form = {
         Subtype: 'Form',
-        BBox: [0, 0, width, height],
+        BBox: [-height, -height, width + height, 2 * height],
         Matrix: [scale, 0, 0, scale, 0, 0],
         Resources,
       };
-      shaped.set(lettering.lines[index]!, {
+      const { text, colour } = lettering.lines[index]!;
+      widths.set(text, width * scale);
+      shaped.set(colour + text, {
         key: `Line${index}`,
         ref: context.register(context.flateStream(content, form)),
-        width: width * scale,
       });
     });
   }
 
   /** In font sizes. Readers do not kern, so neither does this. */
   const widthOf = (line: string) =>
-    shaped.get(line)?.width ??
-    [...line].reduce((sum, letter) => sum + helvetica.widthOfTextAtSize(letter, 1), 0);
+    widths.get(line) ?? [...line].reduce((sum, letter) => sum + helvetica.widthOfTextAtSize(letter, 1), 0);
 
   return {
     font,
@@ -76,11 +82,11 @@ export function createTypesetter(context: PDFContext, lettering?: { file: Object
     },
 
     /** Operators for a space whose y runs down. `align` runs from 0, left, to 1, right. */
-    draw(lines: string[], { x, y, w }: Rect, size: number, align = 0): string {
+    draw(lines: string[], { x, y, w }: Rect, size: number, align = 0, colour = BLACK): string {
       const operators = lines.map((line, index) => {
         const left = x + (align || Number(isRightToLeft(line))) * Math.max(0, w - widthOf(line) * size);
         const top = y + index * LINE_HEIGHT * size;
-        const form = shaped.get(line);
+        const form = shaped.get(colour + line);
         if (form)
           return `q ${numbers(size, 0, 0, -size, left, top + LINE_HEIGHT * size)} cm /${form.key} Do Q`;
         return `BT /Helv ${numbers(size)} Tf ${numbers(1, 0, 0, -1, left, top + BASELINE * size)} Tm ${helvetica.encodeText(line)} Tj ET`;

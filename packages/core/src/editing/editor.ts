@@ -1,0 +1,131 @@
+import { z } from 'zod';
+import type { WorkOptions } from '../async.ts';
+import { editModule, type Place } from '../engine/edit.ts';
+import { AppError } from '../errors.ts';
+import { annotationSchema, editsSchema, signatureSchema, type Edits } from '../model/annotation.ts';
+import type { Document } from '../model/document.ts';
+import type { Database, Statement } from '../ports/database.ts';
+import type { Engine } from '../ports/engine.ts';
+import type { Files } from '../ports/files.ts';
+import { withTemporaryFolder } from '../storage/paths.ts';
+import { createRecords } from '../storage/records.ts';
+import { editPdf } from './edit-pdf.ts';
+import { createVersions, type NewVersion, type VersionedLibrary } from './versions.ts';
+
+export interface OpenDocument {
+  document: Document;
+  password?: string;
+}
+
+const draftSchema = z.object({
+  id: z.string(),
+  documentId: z.string(),
+  version: z.int(),
+  edits: editsSchema,
+});
+
+function sourceOf({ document, password }: OpenDocument) {
+  if (!document.pdfPath) throw new AppError('common.unsupported');
+  return { path: document.pdfPath, password };
+}
+
+export type Editor = ReturnType<typeof createEditor>;
+
+/** Everything that gives a document a new version. */
+export function createEditor(ports: {
+  database: Database;
+  files: Files;
+  engine: Engine;
+  library: VersionedLibrary;
+}) {
+  const { database, files, engine } = ports;
+  const versions = createVersions(ports);
+  const annotations = createRecords(database, 'annotations', annotationSchema);
+  const drafts = createRecords(database, 'drafts', draftSchema);
+
+  const forgetMarks = ({ id }: Document): Statement => [
+    'DELETE FROM annotations WHERE document_id = ?',
+    [id],
+  ];
+
+  const revise = (
+    document: Document,
+    write: (path: string) => Promise<unknown>,
+    changes: Partial<NewVersion>,
+  ) =>
+    withTemporaryFolder(files, async (folder) => {
+      const path = `${folder}/next.pdf`;
+      await write(path);
+      const statements = [drafts.removing(document.id), ...(changes.statements ?? [])];
+      await versions.add(document, {
+        pageCount: document.pageCount,
+        locked: document.locked,
+        ...changes,
+        path,
+        statements,
+      });
+    });
+
+  return {
+    signatures: createRecords(database, 'signatures', signatureSchema),
+    annotationsOf: annotations.ofDocument,
+    earlierVersions: versions.earlier,
+    removeVersions: versions.remove,
+
+    survey: (open: OpenDocument, options?: WorkOptions) =>
+      engine.call(editModule, 'survey', { source: sourceOf(open) }, options),
+
+    async draftOf({ id, version }: Document): Promise<Edits | null> {
+      const draft = await drafts.get(id);
+      return draft?.version === version ? draft.edits : null;
+    },
+    keepDraft: ({ id, version }: Document, edits: Edits) =>
+      drafts.save({ id, documentId: id, version, edits }),
+    discardDraft: ({ id }: Document) => drafts.remove(id),
+
+    save(open: OpenDocument, edits: Edits, places: Place[], options?: WorkOptions) {
+      const { document } = open;
+      // Records hold the typed text, which must not outlive a redaction or lie outside a lock.
+      const secret = document.locked || edits.marks.some(({ kind }) => kind === 'redaction');
+      const statements = secret ? [forgetMarks(document)] : edits.marks.map(annotations.saving);
+      return revise(
+        document,
+        (outputPath) => editPdf(ports, { source: sourceOf(open), edits, places, outputPath }, options),
+        { statements },
+      );
+    },
+
+    /** Keeps only `pages`, in their order. Records of marks go, since their page numbers no longer hold. */
+    arrange(open: OpenDocument, pages: { page: number; turns: number }[], options?: WorkOptions) {
+      const input = { sources: [sourceOf(open)], pages: pages.map((page) => ({ ...page, source: 0 })) };
+      const changes = { pageCount: pages.length, statements: [forgetMarks(open.document)] };
+      return revise(
+        open.document,
+        (outputPath) => engine.call(editModule, 'arrange', { ...input, outputPath }, options),
+        changes,
+      );
+    },
+
+    /** An empty password removes the lock. */
+    setPassword(open: OpenDocument, password: string) {
+      const changes = { locked: password !== '', statements: [forgetMarks(open.document)] };
+      return revise(
+        open.document,
+        (outputPath) => engine.call(editModule, 'lock', { source: sourceOf(open), password, outputPath }),
+        changes,
+      );
+    },
+
+    /** Makes a copy of an earlier version the newest, so that nothing is lost. */
+    async restore(document: Document, version: number) {
+      const wanted = (await versions.earlier(document.id)).find((record) => record.version === version);
+      if (!wanted) throw new AppError('common.missing');
+      const changes = {
+        pageCount: wanted.pageCount,
+        locked: wanted.locked,
+        statements: [forgetMarks(document)],
+      };
+      await revise(document, (path) => files.copy(wanted.pdfPath, path), changes);
+    },
+  };
+}

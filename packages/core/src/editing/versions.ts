@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { AppError } from '../errors.ts';
+import { newId } from '../ids.ts';
+import type { FileChange } from '../library/file-journal.ts';
+import { documentSchema, documentVersionSchema, type Document } from '../model/document.ts';
+import type { Database, Statement } from '../ports/database.ts';
+import type { Files } from '../ports/files.ts';
+import { createRecords } from '../storage/records.ts';
+
+export interface VersionedLibrary {
+  get(id: string): Promise<Document>;
+  /** Commits one change at a time, all or nothing. */
+  change(decide: () => Promise<FileChange>): Promise<void>;
+}
+
+export interface NewVersion extends Pick<Document, 'pageCount' | 'locked'> {
+  /** Under `tmp/`. */
+  path: string;
+  /** Committed together with the version. */
+  statements?: Statement[];
+}
+
+const earlierSchema = documentVersionSchema.extend({ id: z.string(), documentId: z.string() });
+
+const storing = (document: Document): Statement => [
+  'UPDATE documents SET updated_at = ?, data = ? WHERE id = ?',
+  [document.updatedAt, JSON.stringify(documentSchema.parse(document)), document.id],
+];
+
+export function createVersions({
+  database,
+  files,
+  library,
+}: {
+  database: Database;
+  files: Files;
+  library: VersionedLibrary;
+}) {
+  const earlier = createRecords(database, 'versions', earlierSchema);
+
+  return {
+    /** Oldest first, without the current one. */
+    earlier: earlier.ofDocument,
+
+    /** Follows `base` with a new version. The old search text and thumbnail go in the same commit. */
+    add: (base: Document, { path, pageCount, locked, statements = [] }: NewVersion) =>
+      library.change(async () => {
+        const current = await library.get(base.id);
+        const { id, thumbnailPath } = current;
+        if (current.version !== base.version) throw new AppError('library.changed');
+        const pdfPath = current.localPath.replace(/[^/]+$/, `${newId()}.pdf`);
+        const sizeBytes = (await files.stat(path))?.size ?? 0;
+        const updatedAt = new Date().toISOString();
+        return {
+          arriving: [{ from: path, to: pdfPath }],
+          leaving: thumbnailPath ? [thumbnailPath] : [],
+          statements: [
+            earlier.saving(
+              earlierSchema.parse({ ...current, id: newId(), documentId: id, createdAt: current.updatedAt }),
+            ),
+            storing({
+              ...current,
+              pdfPath,
+              pageCount,
+              locked,
+              sizeBytes,
+              updatedAt,
+              thumbnailPath: null,
+              version: current.version + 1,
+            }),
+            ['UPDATE documents SET indexed = 0 WHERE id = ?', [id]],
+            [
+              "UPDATE document_words SET body = '' WHERE rowid = (SELECT position FROM documents WHERE id = ?)",
+              [id],
+            ],
+            ...statements,
+          ],
+        };
+      }),
+
+    /** Removes one earlier version, or all of them. The imported original goes with the first. */
+    remove: (documentId: string, version?: number) =>
+      library.change(async () => {
+        const current = await library.get(documentId);
+        const doomed = (await earlier.ofDocument(documentId)).filter(
+          (record) => record.version === (version ?? record.version),
+        );
+        const leaving = doomed.map(({ pdfPath }) => pdfPath);
+        const statements = doomed.map(({ id }) => earlier.removing(id));
+        if (
+          current.pdfPath &&
+          (leaving.includes(current.localPath) || doomed.some((record) => record.version === 1))
+        ) {
+          if (current.localPath !== current.pdfPath) leaving.push(current.localPath);
+          statements.push(storing({ ...current, localPath: current.pdfPath, mimeType: 'application/pdf' }));
+        }
+        return { leaving, statements };
+      }),
+  };
+}

@@ -1,0 +1,169 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { numberedPdf } from '@wireless-printing/testing/documents';
+import { createRig, type Rig } from '@wireless-printing/testing/rig';
+import { popplerText, run } from '@wireless-printing/testing/tools';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { createEditor } from '../src/editing/editor.ts';
+import { toDrawing } from '../src/editing/strokes.ts';
+import { createFileJournal } from '../src/library/file-journal.ts';
+import { createIndexer } from '../src/library/indexer.ts';
+
+let rig: Rig;
+beforeAll(async () => void (rig = await createRig()), 120_000);
+afterAll(() => rig.close());
+
+function editorOn({ database, files } = rig) {
+  const change = async (decide: any) => createFileJournal(database, files).commit(await decide());
+  return createEditor({ database, files, engine: rig.engine, library: { get: rig.library.get, change } });
+}
+async function imported(bytes: Uint8Array) {
+  const path = await rig.put(bytes);
+  return rig.library.add({
+    title: 'Lease',
+    sourceType: 'file',
+    mimeType: 'application/pdf',
+    pageCount: 1,
+    locked: false,
+    notes: [],
+    path,
+    pdfPath: path,
+    extension: 'pdf',
+  });
+}
+const current = async (id: string) => rig.files.resolve((await rig.library.get(id)).pdfPath!);
+let marks = 0;
+const mark = (
+  documentId: string,
+  kind: string,
+  payload: object,
+  rect = { x: 60, y: 500, w: 200, h: 40 },
+): any => ({
+  id: `${marks++}`,
+  documentId,
+  page: 0,
+  kind,
+  payload,
+  rect,
+  createdAt: new Date().toISOString(),
+});
+const typed = (id: string, text: string) => mark(id, 'text', { text, fontSize: 20, colour: '#1030a0' });
+
+test('saving makes a version with its records, and the one before can be restored', async () => {
+  const editor = editorOn();
+  const document = await imported(await numberedPdf(1));
+  const { id } = document;
+  const wave = Array.from({ length: 60 }, (_, at): [number, number] => [at * 4, 20 * Math.sin(at / 3)]);
+  const lines = ['مرحبا بالعالم', 'Zażółć gęślą', '日本語 ✓', 'Plain'];
+  const edits = {
+    values: {},
+    marks: [
+      typed(id, lines.join('\n')),
+      mark(id, 'signature', { ...toDrawing([wave]), colour: '#000000' }, { x: 300, y: 500, w: 200, h: 40 }),
+      mark(
+        id,
+        'ink',
+        {
+          points: [
+            [0, 0],
+            [0.5, 1],
+            [1, 0],
+          ],
+          lineWidth: 2,
+          colour: '#c00000',
+        },
+        { x: 300, y: 560, w: 200, h: 40 },
+      ),
+    ],
+  };
+  await editor.keepDraft(document, edits);
+  expect(await editor.draftOf(document)).toEqual(edits);
+  await editor.save({ document }, edits, []);
+  if (process.env.LOOK) writeFileSync(process.env.LOOK, readFileSync(await current(id)));
+  expect([
+    (await rig.library.get(id)).version,
+    await editor.annotationsOf(id),
+    await editor.draftOf(document),
+  ]).toEqual([2, edits.marks, null]);
+  await run('qpdf', ['--check', await current(id)]);
+  const text = await popplerText(await current(id));
+  for (const line of ['Zażółć gęślą', '日本語', 'Plain']) expect(text).toContain(line);
+  await expect(editor.save({ document }, edits, [])).rejects.toThrow('library.changed');
+
+  await editor.restore(await rig.library.get(id), 1);
+  expect(readFileSync(await current(id))).toEqual(await rig.read(document.pdfPath!));
+}, 60_000);
+
+test('a redacted secret leaves the index at once, and the device with the earlier versions', async () => {
+  const editor = editorOn();
+  const document = await imported(await numberedPdf(1, { text: 'SECRET1234' }));
+  const indexer = createIndexer(rig);
+  await indexer.catchUp();
+  expect(await rig.library.list({ search: 'secret1234' })).toHaveLength(1);
+  await editor.save(
+    { document },
+    { values: {}, marks: [mark(document.id, 'redaction', {}, { x: 40, y: 330, w: 200, h: 40 })] },
+    [],
+  );
+  expect(await rig.library.list({ search: 'secret1234' })).toEqual([]);
+  await editor.removeVersions(document.id);
+  expect(await rig.files.list(`documents/${document.id}`)).toHaveLength(1);
+  await indexer.catchUp();
+  expect(await rig.library.list({ search: 'secret1234' })).toEqual([]);
+}, 60_000);
+
+test('dying at any step of Save leaves the old version or the new one, whole', async () => {
+  const outcomes = new Set();
+  for (let steps = 0, finished = false; !finished; steps++) {
+    const document = await imported(await numberedPdf(1));
+    let left = steps;
+    const mortal = (port: any) =>
+      new Proxy(port, {
+        get:
+          (_, name) =>
+          (...args: unknown[]) =>
+            left-- > 0 ? port[name](...args) : Promise.reject(new Error('dead')),
+      });
+    const editor = editorOn({ ...rig, database: mortal(rig.database), files: mortal(rig.files) });
+    finished = await editor
+      .save({ document }, { values: {}, marks: [typed(document.id, 'Agreed')] }, [])
+      .then(
+        () => true,
+        () => false,
+      );
+    await rig.library.open();
+    const { version } = await rig.library.get(document.id);
+    outcomes.add(version);
+    expect((await popplerText(await current(document.id))).includes('Agreed')).toBe(version === 2);
+    expect(await rig.files.list(`documents/${document.id}`)).toHaveLength(version);
+    expect(await editorOn().annotationsOf(document.id)).toHaveLength(version - 1);
+  }
+  expect([...outcomes]).toEqual([1, 2]);
+}, 60_000);
+
+test('a digital signature still verifies after the form is filled', async () => {
+  const form = await PDFDocument.create();
+  form.getForm().createTextField('tenant').addToPage(form.addPage());
+  const unsigned = rig.files.resolve(await rig.put(await form.save()));
+  const store = await rig.files.prepare('keys/noise');
+  writeFileSync(store, crypto.getRandomValues(new Uint8Array(64)));
+  const keys = `sql:${rig.files.resolve('keys')}`;
+  await run('certutil', ['-N', '-d', keys, '--empty-password']);
+  await run('certutil', ['-S', '-x', '-d', keys, '-n', 'test', '-s', 'CN=Test', '-t', 'CT,C,C', '-z', store]);
+  await run('pdfsig', ['-nssdir', keys, '-add-signature', '-nick', 'test', unsigned, `${store}.pdf`]);
+  const signed = readFileSync(`${store}.pdf`);
+
+  const editor = editorOn();
+  const document = await imported(signed);
+  const { places, digitalSignature } = await editor.survey({ document });
+  expect(digitalSignature).toBe('kept');
+  await editor.save(
+    { document },
+    { values: { tenant: ['Łódź 4'] }, marks: [typed(document.id, 'Agreed')] },
+    places,
+  );
+  const saved = await current(document.id);
+  expect(readFileSync(saved).indexOf(signed)).toBe(0);
+  expect(await run('pdfsig', ['-nssdir', keys, '-no-ocsp', saved])).toContain('Signature is Valid');
+  expect(await popplerText(saved)).toContain('Łódź 4');
+}, 60_000);
