@@ -1,6 +1,6 @@
 import type { Converter } from './converter.ts';
 import type { FormatId } from './formats.ts';
-import { convertLockedOffice, convertOffice } from './office.ts';
+import { convertOffice } from './office.ts';
 
 /** How each format becomes a PDF. PDFs and pictures have no line: `convertToPdf` takes them in runs. */
 export const CONVERTERS: Partial<Record<FormatId, Converter>> = {
@@ -8,7 +8,7 @@ export const CONVERTERS: Partial<Record<FormatId, Converter>> = {
   docx: convertOffice('docx'),
   pptx: convertOffice('pptx'),
   xlsx: convertOffice('xlsx'),
-  lockedOffice: convertLockedOffice,
+  lockedOffice: convertOffice('locked'),
   xls: convertOffice('workbook'),
   xlsb: convertOffice('workbook'),
   ods: convertOffice('workbook'),

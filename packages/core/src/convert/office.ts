@@ -1,5 +1,4 @@
 import { officeModule, type OfficeKind } from '../engine/office.ts';
-import { hasCode } from '../errors.ts';
 import type { ConversionNote } from '../model/document.ts';
 import type { Converter } from './converter.ts';
 
@@ -14,18 +13,6 @@ export const convertOffice =
     );
     const notes: ConversionNote[] = [];
     if (result.replacedFonts.length) notes.push({ code: 'fontReplaced', names: result.replacedFonts });
-    if (result.valuesOnly) notes.push({ code: 'partlyShown', names: [name] });
+    if (result.partlyShown) notes.push({ code: 'partlyShown', names: [name] });
     return notes;
   };
-
-/** A locked file does not show its kind, so each reader tries it until one takes it. */
-export const convertLockedOffice: Converter = async (conversion) => {
-  for (const kind of ['docx', 'xlsx'] as const) {
-    try {
-      return await convertOffice(kind)(conversion);
-    } catch (error) {
-      if (!hasCode(error, 'common.damaged')) throw error;
-    }
-  }
-  return convertOffice('pptx')(conversion);
-};

@@ -1,15 +1,15 @@
 import type { Size } from '../geometry.ts';
 import type { EngineModule } from '../ports/engine.ts';
 
-/** Macro, template and show forms go by their family. `workbook` is xls, xlt, xlsb, ods or fods. */
-export type OfficeKind = 'docx' | 'pptx' | 'xlsx' | 'workbook';
+/** Macro, template and show forms go by their family. `workbook` is xls, xlt, xlsb, ods or fods; `locked` is a locked docx, pptx or xlsx. */
+export type OfficeKind = 'docx' | 'pptx' | 'xlsx' | 'workbook' | 'locked';
 
 export interface OfficeResult {
   pageCount: number;
   /** Fonts with no bundled font of the same widths, so lines may break elsewhere. */
   replacedFonts: string[];
-  /** The cells are there, but not their styles, charts or pictures. */
-  valuesOnly: boolean;
+  /** A workbook's charts, pictures or styles were left out. */
+  partlyShown: boolean;
 }
 
 /** A locked file rejects with `common.passwordNeeded` or `common.passwordWrong`. */

@@ -22,16 +22,25 @@ export function standInFor(family: string): BundledFamily {
 export const fontAsset = (family: BundledFamily, bold: boolean, italic: boolean) =>
   `${family}-${bold ? 'Bold' : 'Regular'}${italic ? 'Italic' : ''}.ttf`;
 
-/** Reads a canvas's `font`, which the browser always gives back in pixels. */
-export function parseFont(font: string) {
+function readFont(font: string) {
   const [, style = '', size = '10', families = ''] = /^(.*?)([\d.]+)px(?:\/\S+)? (.*)$/.exec(font) ?? [];
   const names = families.split(',').map((name) => name.trim().replaceAll('"', ''));
+  // The Office renderer puts private aliases before the family that the author chose.
+  const family = names.find((name) => !/^_*ooxml/.test(name)) ?? 'sans-serif';
   return {
     size: Number(size),
-    bold: /bold|[6-9]00/.test(style),
-    italic: /italic|oblique/.test(style),
-    // The Office renderer puts private aliases before the family that the author chose.
-    family: names.find((name) => !/^_*ooxml/.test(name)) ?? 'sans-serif',
+    family,
+    asset: fontAsset(standInFor(family), /bold|[6-9]00/.test(style), /italic|oblique/.test(style)),
     at: (pixels: number) => `${style}${pixels}px ${families}`,
   };
+}
+
+const MAX_REMEMBERED_FONTS = 500;
+const remembered = new Map<string, ReturnType<typeof readFont>>();
+
+/** Reads a canvas's `font`, which the browser always gives back in pixels. */
+export function parseFont(font: string) {
+  if (remembered.size > MAX_REMEMBERED_FONTS) remembered.clear();
+  if (!remembered.has(font)) remembered.set(font, readFont(font));
+  return remembered.get(font)!;
 }

@@ -1,5 +1,5 @@
 import { concat, createPath, numbers, type Path } from './path.ts';
-import { scratchCanvas, type Resources } from './resources.ts';
+import { pixellessCanvas, scratchCanvas, type Resources } from './resources.ts';
 import type { TextWriter } from './text.ts';
 
 /** Pictures keep no more pixels than the canvas would show, so draw at printing resolution. */
@@ -10,13 +10,14 @@ type Source = CanvasImageSource & { width: number; height: number };
 
 /** A canvas that keeps its state like any other, but turns what is painted on it into PDF operators. */
 export function createRecorder(resources: Resources, text: TextWriter) {
-  const real = scratchCanvas(1, 1);
+  const real = pixellessCanvas();
   const { canvas } = real;
   // Fonts and pictures are embedded asynchronously, after the drawing has finished.
   const steps: (string | (() => Promise<string>))[] = [];
   const firstStops = new WeakMap<object, string>();
   const path = createPath(() => real.getTransform());
   let depth = 0;
+  const baselines = new Map<string, number>();
 
   function ink(style: Style): string {
     let colour = style;
@@ -95,11 +96,16 @@ export function createRecorder(resources: Resources, text: TextWriter) {
     const left = x - width * { left: 0, center: 0.5, right: 1, start, end: 1 - start }[textAlign];
     let baseline = y;
     if (textBaseline !== 'alphabetic') {
-      real.textBaseline = 'alphabetic';
-      baseline += real.measureText(words).fontBoundingBoxAscent - metrics.fontBoundingBoxAscent;
-      real.textBaseline = textBaseline;
+      const key = textBaseline + font;
+      if (!baselines.has(key)) {
+        real.textBaseline = 'alphabetic';
+        baselines.set(key, real.measureText(words).fontBoundingBoxAscent - metrics.fontBoundingBoxAscent);
+        real.textBaseline = textBaseline;
+      }
+      baseline += baselines.get(key)!;
     }
-    const setup = `q ${paint} ${concat(real.getTransform().translate(left, baseline).scale(1, -1))}`;
+    const { a, b, c, d, e, f } = real.getTransform();
+    const setup = `q ${paint} ${numbers(a, b, -c, -d, a * left + c * baseline + e, b * left + d * baseline + f)} cm`;
     const spacing = parseFloat(real.letterSpacing) || 0;
     steps.push(async () => `${setup} ${await text.show(words, font, width, spacing)} Q`);
   }
@@ -171,7 +177,6 @@ export function createRecorder(resources: Resources, text: TextWriter) {
     async operators(): Promise<string> {
       const parts: string[] = [];
       for (const step of steps) parts.push(typeof step === 'string' ? step : await step());
-      canvas.width = canvas.height = 0;
       return parts.join('\n') + ' Q'.repeat(depth);
     },
   };

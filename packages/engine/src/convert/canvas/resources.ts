@@ -7,6 +7,14 @@ export function scratchCanvas(width: number, height: number): CanvasRenderingCon
   return canvas.getContext('2d', { willReadFrequently: true })!;
 }
 
+/** A canvas of any stated size that holds a single pixel, for drawing that is only listened to. */
+export function pixellessCanvas(): CanvasRenderingContext2D {
+  const context = scratchCanvas(1, 1);
+  for (const side of ['width', 'height', 'clientWidth', 'clientHeight'])
+    Object.defineProperty(context.canvas, side, { value: 1, writable: true });
+  return context;
+}
+
 /** Below this many pixels a picture is likelier a logo or an equation than a photo. */
 const LOSSLESS_PIXELS = 250_000;
 

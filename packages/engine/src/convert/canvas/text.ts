@@ -1,7 +1,7 @@
 import * as fontkit from '@cantoo/fontkit';
 import type { PDFDocument } from '@cantoo/pdf-lib';
 import type { EngineContext } from '../../context.ts';
-import { fontAsset, parseFont, standInFor } from './fonts.ts';
+import { parseFont } from './fonts.ts';
 import { numbers } from './path.ts';
 import type { Resources } from './resources.ts';
 import { createSystemGlyphs, GLYPH_EM, RIGHT_TO_LEFT } from './system-glyphs.ts';
@@ -27,27 +27,27 @@ export function createTextWriter(
   const families = new Set<string>();
 
   async function embed(asset: string) {
-    const font = await pdf.embedFont(await engine.asset(asset), {
-      subset: true,
-      features: { liga: false, clig: false, dlig: false, calt: false },
-    });
+    const font = await pdf.embedFont(await engine.asset(asset), { subset: true });
     const known = new Set(font.getCharacterSet());
     const name = resources.name('Font', font.ref);
-    const words = new Map<string, { font: string; code: string; width: number } | null>();
+    // These scripts need no shaping, and encoding each letter once is far quicker than laying out every word.
+    const letters = new Map<string, { code: string; width: number } | null>();
+    function encode(letter: string) {
+      if (!known.has(letter.codePointAt(0)!) || RIGHT_TO_LEFT.test(letter) || /\p{M}/u.test(letter))
+        return null;
+      return { code: font.encodeText(letter).asString(), width: font.widthOfTextAtSize(letter, 1) };
+    }
     return (word: string) => {
-      if (!words.has(word)) {
-        const covered =
-          !RIGHT_TO_LEFT.test(word) &&
-          !/\p{M}/u.test(word) &&
-          [...word].every((letter) => known.has(letter.codePointAt(0)!));
-        words.set(
-          word,
-          covered
-            ? { font: name, code: font.encodeText(word).toString(), width: font.widthOfTextAtSize(word, 1) }
-            : null,
-        );
+      let code = '';
+      let width = 0;
+      for (const letter of word) {
+        if (!letters.has(letter)) letters.set(letter, encode(letter));
+        const glyph = letters.get(letter);
+        if (!glyph) return null;
+        code += glyph.code;
+        width += glyph.width;
       }
-      return words.get(word);
+      return { font: name, code: `<${code}>`, width };
     };
   }
 
@@ -57,8 +57,7 @@ export function createTextWriter(
     finish: system.finish,
     /** Operators that set `text` at the origin, exactly `width` wide. */
     async show(text: string, cssFont: string, width: number, spacing: number): Promise<string> {
-      const { family, bold, italic, size, at } = parseFont(cssFont);
-      const asset = fontAsset(standInFor(family), bold, italic);
+      const { family, asset, size, at } = parseFont(cssFont);
       if (!faces.has(asset)) faces.set(asset, await embed(asset));
       if (/[\p{L}\p{N}]/u.test(text)) families.add(family);
       let natural = 0;

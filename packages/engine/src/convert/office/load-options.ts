@@ -11,7 +11,7 @@ const STYLES = [false, true].flatMap((bold) => [false, true].map((italic) => ({ 
 /** Gives the renderer its parser, fonts and equations from the app's assets, as it has no network. */
 export async function loadOptions(
   parser: 'docx' | 'pptx' | 'xlsx',
-  password: string | undefined,
+
   context: EngineContext,
 ) {
   const asset = (name: string) => context.once(`office:${name}`, () => context.asset(name));
@@ -42,7 +42,6 @@ export async function loadOptions(
   }
   const mathMLToSvg = (mathml: string) => loadMathJax().then(() => math.mathMLToSvg(mathml));
   return {
-    password,
     wasmUrl: await address(`${parser}.wasm`, 'application/wasm'),
     fonts: [fonts],
     math: { loadMathJax, mathMLToSvg },

@@ -7,7 +7,8 @@ import type { Bytes, EngineContext } from '../../context.ts';
 import { createCanvasPdf, type CanvasPdf } from '../canvas/canvas-pdf.ts';
 import { metricMatch } from '../canvas/fonts.ts';
 import { loadOptions, type LoadOptions } from './load-options.ts';
-import { unlockStandard } from './standard-encryption.ts';
+import { unlock } from './encryption.ts';
+import { readPart } from './package.ts';
 import { toXlsx } from './to-xlsx.ts';
 import { drawWorkbook } from './workbook.ts';
 
@@ -15,9 +16,6 @@ const EMU_PER_POINT = 12_700;
 /** Equations and effects arrive as bitmaps of this many pixels to a CSS pixel. */
 const DETAIL = 3;
 const REFUSALS: Record<string, ErrorCode> = {
-  encrypted: 'common.passwordNeeded',
-  'invalid-password': 'common.passwordWrong',
-  'unsupported-encryption': 'office.oldEncryption',
   'legacy-binary-format': 'common.unsupported',
   'unsupported-content': 'common.unsupported',
 };
@@ -63,6 +61,11 @@ async function drawSlides(bytes: Bytes, options: LoadOptions, pdf: CanvasPdf, co
   }
 }
 
+function familyOf(zip: Bytes) {
+  const main = readPart(zip, '_rels/.rels');
+  return main.includes('word/') ? 'docx' : main.includes('ppt/') ? 'pptx' : 'xlsx';
+}
+
 function refusal(error: unknown): AppError {
   if (isAppError(error)) return error;
   const { code = '', message = '' } = error as { code?: string; message?: string };
@@ -77,17 +80,19 @@ export async function officeToPdf(
   context: EngineContext,
 ) {
   const pdf = await createCanvasPdf(context);
-  const valuesOnly = kind === 'workbook';
-  const options = await loadOptions(valuesOnly ? 'xlsx' : kind, password, context);
+  let partlyShown = false;
   try {
-    const source = unlockStandard(file, password);
-    if (kind === 'docx') await drawDocument(source, options, pdf, context);
-    else if (kind === 'pptx') await drawSlides(source, options, pdf, context);
-    else await drawWorkbook(valuesOnly ? toXlsx(source) : source, options, paper, pdf, context);
+    let source = unlock(file, password);
+    if (kind === 'workbook') ({ bytes: source, partlyShown } = toXlsx(source));
+    const family = kind === 'workbook' ? 'xlsx' : kind === 'locked' ? familyOf(source) : kind;
+    const options = await loadOptions(family, context);
+    if (family === 'docx') await drawDocument(source, options, pdf, context);
+    else if (family === 'pptx') await drawSlides(source, options, pdf, context);
+    else await drawWorkbook(source, options, paper, pdf, context);
   } catch (error) {
     throw refusal(error);
   }
   if (pdf.pageCount() === 0) throw new AppError('office.nothingToPrint');
   const replacedFonts = [...pdf.families].filter((family) => !metricMatch(family));
-  return { bytes: await pdf.save(), pageCount: pdf.pageCount(), replacedFonts, valuesOnly };
+  return { bytes: await pdf.save(), pageCount: pdf.pageCount(), replacedFonts, partlyShown };
 }

@@ -1,35 +1,29 @@
 import type { Size } from '@wireless-printing/core/geometry';
 import { PAPER_SIZES } from '@wireless-printing/core/paper';
-import { strFromU8, unzipSync } from 'fflate';
+import { parseXml, readPart } from './package.ts';
 
 /** SpreadsheetML's numbers for paper sizes. */
 const PAPERS: Record<string, Size> = {
   1: PAPER_SIZES.letter,
   5: PAPER_SIZES.legal,
+  8: { width: PAPER_SIZES.a4.height, height: 2 * PAPER_SIZES.a4.width },
   9: PAPER_SIZES.a4,
   11: PAPER_SIZES.a5,
 };
-const parse = (xml: string) => new DOMParser().parseFromString(xml, 'application/xml');
 const all = (parent: Document | Element | undefined, name: string) => [
   ...(parent?.getElementsByTagNameNS('*', name) ?? []),
 ];
 
-function part(zip: Uint8Array, path: string): string {
-  // A locked workbook is no zip, and prints with the default set-up.
-  if (zip[0] !== 0x50) return '';
-  return strFromU8(unzipSync(zip, { filter: ({ name }) => name === path })[path] ?? new Uint8Array());
-}
-
 /** What the renderer's model leaves out: how a sheet asks to be printed. */
 export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper: Size) {
-  const workbook = parse(part(zip, 'xl/workbook.xml'));
+  const workbook = parseXml(readPart(zip, 'xl/workbook.xml'));
   const id = all(workbook, 'sheet')[sheetIndex]?.getAttribute('r:id');
   const target =
-    all(parse(part(zip, 'xl/_rels/workbook.xml.rels')), 'Relationship')
+    all(parseXml(readPart(zip, 'xl/_rels/workbook.xml.rels')), 'Relationship')
       .find((link) => link.getAttribute('Id') === id)
       ?.getAttribute('Target') ?? '';
-  const xml = part(zip, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
-  const sheet = parse(xml.replace(/<((?:\w+:)?sheetData)>[^]*<\/\1>/, ''));
+  const xml = readPart(zip, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
+  const sheet = parseXml(xml.replace(/<((?:\w+:)?sheetData)>[^]*<\/\1>/, ''));
   const value = (element: string, name: string) => all(sheet, element)[0]?.getAttribute(name) ?? undefined;
   const margin = (side: string, inches = 0.7) => Number(value('pageMargins', side) ?? inches) * 72;
   const breaks = (name: string) =>
@@ -48,7 +42,7 @@ export function readPageSetup(zip: Uint8Array, sheetIndex: number, defaultPaper:
         ? { width: paper.height, height: paper.width }
         : paper,
     margins: { left: margin('left'), right: margin('right'), top: margin('top'), bottom: margin('bottom') },
-    scale: Number(value('pageSetup', 'scale') ?? 100) / 100,
+    scale: Number(value('pageSetup', 'scale') ?? 100) / 100 || 1,
     /** Zero when the sheet may run to any length. */
     pagesTall: /1|true/.test(value('pageSetUpPr', 'fitToPage') ?? '')
       ? Number(value('pageSetup', 'fitToHeight') ?? 1)

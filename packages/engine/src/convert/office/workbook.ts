@@ -1,58 +1,18 @@
 import { utils } from '@e965/xlsx';
-import { XlsxWorkbook, type Worksheet } from '@silurus/ooxml/xlsx';
+import { XlsxWorkbook } from '@silurus/ooxml/xlsx';
 import type { Size } from '@wireless-printing/core/geometry';
 import type { Bytes, EngineContext } from '../../context.ts';
 import type { CanvasPdf } from '../canvas/canvas-pdf.ts';
-import { scratchCanvas } from '../canvas/resources.ts';
+import { HEADINGS, measureGrid } from './grid.ts';
 import { expandHeader } from './header-footer.ts';
 import type { LoadOptions } from './load-options.ts';
 import { readPageSetup } from './page-setup.ts';
 import { lengthOf, paginate, type Span } from './paginate.ts';
 
-/** The renderer always draws row and column headings of this size, which are cropped away. */
-const HEADINGS = { x: 50, y: 22 };
 const POINTS_PER_PIXEL = 0.75;
 /** A sheet that would be smaller than this at the paper's width runs across several pages. */
 const SMALLEST_SCALE = 0.4;
 const MARGIN_TEXT = 10;
-
-function gridOf(sheet: Worksheet) {
-  const ruler = scratchCanvas(1, 1);
-  const digit = Math.round(
-    ((sheet.defaultFontSize ?? 11) / POINTS_PER_PIXEL) *
-      (/calibri/i.test(sheet.defaultFontFamily ?? 'calibri') ? 0.507 : 0.556),
-  );
-  const characters = (column: number) =>
-    sheet.colWidths[column] ??
-    sheet.colWidthRanges?.find(({ min, max }) => column >= min && column <= max)?.width ??
-    sheet.defaultColWidth;
-  ruler.font = `${(sheet.defaultFontSize ?? 11) / POINTS_PER_PIXEL}px sans-serif`;
-  const width = (column: number) => (sheet.colHidden?.[column] ? 0 : Math.round(characters(column) * digit));
-  const height = (row: number) =>
-    Math.round((sheet.rowHeights[row] ?? sheet.defaultRowHeight) / POINTS_PER_PIXEL);
-  const used = { rows: 0, columns: 0 };
-  const reach = (row: number, column: number) => {
-    used.rows = Math.max(used.rows, row);
-    used.columns = Math.max(used.columns, column);
-  };
-  const merged = new Set(sheet.mergeCells.map(({ top, left }) => `${top},${left}`));
-  for (const { cells } of sheet.rows) {
-    const filled = cells.filter(({ value }) => value.type !== 'empty');
-    const last = filled.at(-1);
-    if (!last) continue;
-    let column = last.col;
-    // A row's last text runs on over the empty cells after it.
-    if (last.value.type === 'text' && !merged.has(`${last.row},${last.col}`) && height(last.row) < 30) {
-      let left = ruler.measureText(last.value.text).width - width(column);
-      while (left > 0 && column < last.col + 20) left -= width(++column);
-    }
-    reach(last.row, column);
-  }
-  for (const { bottom, right } of sheet.mergeCells) if (right < 256) reach(bottom, right);
-  for (const { toRow, toCol } of [...sheet.images, ...sheet.charts, ...(sheet.shapeGroups ?? [])])
-    reach(toRow + 1, toCol + 1);
-  return { width, height, used };
-}
 
 function areaOf(reference: string, used: { rows: number; columns: number }) {
   const { s: start, e: end } = utils.decode_range(reference);
@@ -82,7 +42,7 @@ export async function drawWorkbook(
       width: setup.paper.width - margins.left - margins.right,
       height: setup.paper.height - margins.top - margins.bottom,
     };
-    const { width, height, used } = gridOf(sheet);
+    const { width, height, used } = await measureGrid(workbook, index, sheet, context);
 
     async function drawCells(rows: Span, columns: Span) {
       const drawing = pdf.startDrawing();
@@ -106,17 +66,11 @@ export async function drawWorkbook(
         if (inside && at.y >= HEADINGS.y) fillText(text, x, y, maxWidth);
       };
       await workbook.renderViewport(drawing.canvas, index, viewport, {
-        width: (sheet.rightToLeft ? 1 : 2) * crop.width + HEADINGS.x,
-        height: 2 * crop.height + HEADINGS.y,
+        width: crop.width + HEADINGS.x,
+        height: crop.height + HEADINGS.y,
         dpr: 1,
         freezeRows: 0,
         freezeCols: 0,
-        // Rows grow to fit wrapped text only as they are drawn.
-        onTextRun: (run) => {
-          if (!sheet.rightToLeft && run.col <= columns.last)
-            crop.width = Math.max(crop.width, run.x + run.width - HEADINGS.x);
-          if (run.row <= rows.last) crop.height = Math.max(crop.height, run.y + run.height - HEADINGS.y);
-        },
       });
       return { drawing, crop };
     }

@@ -1,0 +1,95 @@
+import { utils } from '@e965/xlsx';
+import type { Worksheet, XlsxWorkbook } from '@silurus/ooxml/xlsx';
+import type { EngineContext } from '../../context.ts';
+import { pixellessCanvas, scratchCanvas } from '../canvas/resources.ts';
+
+/** The renderer always draws row and column headings of this size, which are cropped away. */
+export const HEADINGS = { x: 50, y: 22 };
+const STRIP_PIXELS = 12_000;
+const STRIP_CELLS = 600;
+const MAX_OVERFLOW_COLUMNS = 20;
+
+/**
+ * The renderer does not tell the sizes that it gives rows and columns, and it grows rows to fit their text.
+ * They are read from where it centres the headings along one edge.
+ */
+async function measureAxis(
+  workbook: XlsxWorkbook,
+  index: number,
+  sheet: Worksheet,
+  axis: 'x' | 'y',
+  count: number,
+  context: EngineContext,
+) {
+  const sizes: number[] = [];
+  const across = axis === 'x';
+  for (let first = 1; first <= count;) {
+    await context.checkpoint();
+    const probe = pixellessCanvas();
+    const centres = new Map<number, number>();
+    probe.fillText = (text, x, y) => {
+      const at = probe.getTransform().transformPoint({ x, y });
+      const along = across ? (sheet.rightToLeft ? STRIP_PIXELS - at.x : at.x) : at.y;
+      if (along > HEADINGS[axis] && (across ? /^[A-Z]+$/ : /^\d+$/).test(text))
+        centres.set(across ? utils.decode_col(text) + 1 : Number(text), along);
+    };
+    const cells = Math.min(STRIP_CELLS, count - first + 1);
+    const viewport = across
+      ? { row: 1, rows: 1, col: first, cols: cells }
+      : { row: first, rows: cells, col: 1, cols: 1 };
+    const size = across
+      ? { width: STRIP_PIXELS, height: HEADINGS.y }
+      : { width: HEADINGS.x, height: STRIP_PIXELS };
+    await workbook.renderViewport(probe.canvas, index, viewport, {
+      ...size,
+      dpr: 1,
+      freezeRows: 0,
+      freezeCols: 0,
+    });
+    let edge = HEADINGS[axis];
+    const end = first + cells;
+    // Hidden ones have no heading. The strip's far end is left for the next, so that none is cut off.
+    for (; first < end && edge < STRIP_PIXELS * 0.8; first++)
+      edge += sizes[first] = Math.max(0, 2 * ((centres.get(first) ?? edge) - edge));
+  }
+  return (at: number) => sizes[at] ?? 0;
+}
+
+/** The sizes of a sheet's rows and columns in pixels, and how many of them hold anything. */
+export async function measureGrid(
+  workbook: XlsxWorkbook,
+  index: number,
+  sheet: Worksheet,
+  context: EngineContext,
+) {
+  const used = { rows: 0, columns: 0 };
+  const reach = (row: number, column: number) => {
+    used.rows = Math.max(used.rows, row);
+    used.columns = Math.max(used.columns, column);
+  };
+  const lastCells = sheet.rows.flatMap(
+    ({ cells }) => cells.findLast(({ value }) => value.type !== 'empty') ?? [],
+  );
+  for (const { row, col } of lastCells) reach(row, col);
+  for (const { bottom, right } of sheet.mergeCells) if (right < 256) reach(bottom, right);
+  for (const { toRow, toCol } of [...sheet.images, ...sheet.charts, ...(sheet.shapeGroups ?? [])])
+    reach(toRow + 1, toCol + 1);
+  const height = await measureAxis(workbook, index, sheet, 'y', used.rows, context);
+  const width = await measureAxis(workbook, index, sheet, 'x', used.columns + MAX_OVERFLOW_COLUMNS, context);
+
+  // A row's last text runs on over the empty cells after it, unless it is merged or has lines to wrap in.
+  const ruler = scratchCanvas(1, 1);
+  ruler.font = `${sheet.defaultFontSize ?? 11}pt Arial`;
+  const merged = new Set(sheet.mergeCells.map(({ top, left }) => `${top},${left}`));
+  for (const { row, col, value } of lastCells) {
+    if (value.type !== 'text' || merged.has(`${row},${col}`) || height(row) >= 30) continue;
+    let column = col;
+    for (
+      let left = ruler.measureText(value.text).width - width(col);
+      left > 0 && column < col + MAX_OVERFLOW_COLUMNS;
+    )
+      left -= width(++column);
+    reach(row, column);
+  }
+  return { width, height, used };
+}
