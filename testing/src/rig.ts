@@ -25,10 +25,9 @@ export async function createRig({
   await library.open();
 
   return {
-    files,
+    ...workbench,
     database,
     engine,
-    chromium,
     library,
     /** Puts bytes or text under `tmp/` and gives the relative path. */
     async put(contents: Uint8Array | string, extension = 'pdf') {

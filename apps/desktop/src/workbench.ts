@@ -5,9 +5,13 @@ import { basename, join, resolve } from 'node:path';
 import { AppError } from '@wireless-printing/core/errors';
 import type { IncomingFile } from '@wireless-printing/core/ports/files';
 import { temporaryPath } from '@wireless-printing/core/storage/paths';
+import { createPrinterClient } from '@wireless-printing/driverless/client';
 import { createChromium } from './adapters/chromium.ts';
 import { createNodeEngine } from './adapters/engine.ts';
 import { createNodeFiles } from './adapters/files.ts';
+import { convertHeicToJpeg } from './adapters/heic.ts';
+import { createNodeHtmlRenderer } from './adapters/html-renderer.ts';
+import { createNodeSockets } from './adapters/sockets.ts';
 
 export type Workbench = ReturnType<typeof createWorkbench>;
 
@@ -21,6 +25,9 @@ export function createWorkbench({ concurrency }: { concurrency?: number } = {}) 
     files,
     engine,
     chromium,
+    htmlRenderer: createNodeHtmlRenderer(files, chromium),
+    convertToJpeg: convertHeicToJpeg.bind(null, files),
+    printerClient: createPrinterClient(createNodeSockets(files)),
     /** Makes one of the user's files readable inside the folder, without copying it where links work. */
     async bringIn(userPath: string): Promise<IncomingFile> {
       const info = await stat(userPath).catch(() => null);

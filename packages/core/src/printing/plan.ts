@@ -80,12 +80,10 @@ function chooseFormat(
   return format;
 }
 
-const nearestResolution = (offered: number[]) =>
-  Math.min(
-    ...(offered.some((dpi) => dpi >= WANTED_RESOLUTION)
-      ? offered.filter((dpi) => dpi >= WANTED_RESOLUTION)
-      : [Math.max(...offered)]),
-  );
+function nearestResolution(offered: number[], wanted: number): number {
+  const enough = offered.filter((dpi) => dpi >= wanted);
+  return enough.length > 0 ? Math.min(...enough) : Math.max(...offered);
+}
 
 /**
  * The sheets and the ticket for a job; with no printer, for the system dialog. Each setting ends up in
@@ -95,7 +93,7 @@ export function planPrint(
   printable: Printable,
   settings: PrintSettings,
   printer: PrinterCapabilities | null,
-  avoid: DocumentFormat[] = [],
+  { avoid = [], resolution = WANTED_RESOLUTION }: { avoid?: DocumentFormat[]; resolution?: number } = {},
 ): PrintPlan {
   const { pages } = printable;
   if (!isValidRange(settings, pages.length)) throw new AppError('preview.invalidRange');
@@ -151,7 +149,7 @@ export function planPrint(
       paperType: hasType ? settings.paperType : null,
       copies: settings.copies / repeats,
       duplex: twoSided ? settings.duplex : 'off',
-      resolution: raster ? nearestResolution(raster.resolutions) : null,
+      resolution: raster ? nearestResolution(raster.resolutions, resolution) : null,
       scaling: format === 'jpeg' ? jpegScaling : 'none',
       landscape: format === 'jpeg' && Boolean(sides[0]?.landscape),
     },

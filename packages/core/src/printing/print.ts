@@ -13,6 +13,7 @@ import { spoolPlan } from './spool.ts';
 export interface PrintRequest extends SendOptions {
   source: PrintSource;
   settings: PrintSettings;
+  resolution?: number;
   onPlan?(plan: PrintPlan): void;
 }
 
@@ -28,7 +29,7 @@ export async function printDirectly(
   ]);
 
   async function send(avoid: DocumentFormat[]) {
-    const plan = planPrint(printable, settings, capabilities, avoid);
+    const plan = planPrint(printable, settings, capabilities, { avoid, resolution: request.resolution });
     request.onPlan?.(plan);
     const spool = spoolPlan(ports, source, plan, capabilities);
     try {

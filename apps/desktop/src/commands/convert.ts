@@ -1,0 +1,36 @@
+import { convertToPdf, onlyPassword } from '@wireless-printing/core/convert/convert-to-pdf';
+import type { ConversionNote } from '@wireless-printing/core/model/document';
+import { PAPER_SIZES, type PaperName } from '@wireless-printing/core/paper';
+import { temporaryPath } from '@wireless-printing/core/storage/paths';
+import type { Command } from 'commander';
+import { saveOutput } from '../save-output.ts';
+import { paperOption, sentence, showProgress, withWorkbench } from '../terminal.ts';
+
+export function showNotes(notes: ConversionNote[]): void {
+  for (const { code, names } of notes)
+    console.error(sentence(`convert.notes.${code}`, { names: names.join(', ') }));
+}
+
+export function addConvertCommand(program: Command): void {
+  program
+    .command('convert')
+    .description('make one PDF of the files')
+    .argument('<file...>')
+    .requiredOption('-o, --output <file>', 'the PDF to write')
+    .addOption(paperOption())
+    .option('--password <password>', 'opens a locked file; the PDF is written unlocked')
+    .action((paths: string[], flags: { output: string; paper: PaperName; password?: string }) =>
+      withWorkbench(async (workbench, signal) => {
+        const outputPath = temporaryPath('pdf');
+        const { notes } = await convertToPdf(workbench, await Promise.all(paths.map(workbench.bringIn)), {
+          outputPath,
+          signal,
+          paper: PAPER_SIZES[flags.paper],
+          askPassword: onlyPassword(flags.password),
+          onProgress: showProgress,
+        });
+        await saveOutput(flags.output, [workbench.files.resolve(outputPath)]);
+        showNotes(notes);
+      }),
+    );
+}

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { startVirtualPrinter } from '@wireless-printing/virtual-printer/printer';
+import type { Command } from 'commander';
+import { interruption, wholeNumber } from '../terminal.ts';
+
+export function addOpenAction(program: Command): void {
+  program
+    .description('Opens the app in the browser, with a virtual printer ready to use.')
+    .option('--port <number>', 'default: any free port', wholeNumber)
+    .option('--data <folder>', 'where documents are kept', join(homedir(), '.wireless-printing'))
+    .option('--no-open', 'only print the address')
+    .option('--no-discovery', 'never search the network for printers')
+    .action(async (flags: { port?: number; data: string; open: boolean }) => {
+      const signal = interruption();
+      const { startHost } = await import('../host/host.ts');
+      const printer = await startVirtualPrinter();
+      try {
+        const virtualPrinter = { uri: printer.uri, trayUrl: printer.trayUrl };
+        const host = await startHost({ port: flags.port, dataFolder: resolve(flags.data), virtualPrinter });
+        console.log(
+          `Wireless Printing: ${host.url}\nVirtual printer: ${printer.uri}\nIts tray: ${printer.trayUrl}`,
+        );
+        // The address has been printed, so a computer with no browser to open loses nothing.
+        if (flags.open) await (await import('open')).default(host.url).catch(() => undefined);
+        if (!signal.aborted) await once(signal, 'abort');
+        await host.close();
+      } finally {
+        await printer.close();
+      }
+    });
+}

@@ -1,0 +1,55 @@
+import { once } from 'node:events';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pdfModule } from '@wireless-printing/core/engine/pdf';
+import { withTemporaryFolder } from '@wireless-printing/core/storage/paths';
+import { startVirtualPrinter } from '@wireless-printing/virtual-printer/printer';
+import { recordedProfile } from '@wireless-printing/virtual-printer/profile';
+import type { TrayJob } from '@wireless-printing/virtual-printer/tray';
+import type { Command } from 'commander';
+import { wholeNumber, withWorkbench } from '../terminal.ts';
+import type { Workbench } from '../workbench.ts';
+
+const drawPdf = ({ files, engine }: Workbench, pdf: Buffer, width: number) =>
+  withTemporaryFolder(files, async (folder) => {
+    const source = { path: `${folder}/job.pdf` };
+    await writeFile(await files.prepare(source.path), pdf);
+    const { pages } = await engine.call(pdfModule, 'inspect', { source });
+    return Promise.all(
+      pages.map(async (_, page) => {
+        const outputPath = `${folder}/${page}.jpg`;
+        await engine.call(pdfModule, 'renderPage', { source, page, width, outputPath });
+        return readFile(files.resolve(outputPath));
+      }),
+    );
+  });
+
+async function saveJob(folder: string, { id, format, pictures }: TrayJob, document: Buffer) {
+  await mkdir(folder, { recursive: true });
+  const stem = join(folder, `${Date.now()}-job-${id}`);
+  await writeFile(`${stem}.${format}`, document);
+  for (const [index, picture] of pictures.entries())
+    await writeFile(`${stem}-side-${index + 1}.jpg`, picture);
+}
+
+export function addVirtualPrinterCommand(program: Command): void {
+  program
+    .command('virtual-printer')
+    .description('run a printer in software, on loopback')
+    .option('--port <number>', 'default: any free port', wholeNumber)
+    .option('--profile <file>', 'a recorded Get-Printer-Attributes reply to play')
+    .option('--tray <folder>', 'keeps each job and a picture of each side')
+    .action(({ port, profile, tray }: { port?: number; profile?: string; tray?: string }) =>
+      withWorkbench(async (workbench, signal) => {
+        const printer = await startVirtualPrinter({
+          port,
+          profile: profile ? recordedProfile(await readFile(profile)) : undefined,
+          drawPdf: drawPdf.bind(null, workbench),
+          onJob: tray ? saveJob.bind(null, tray) : undefined,
+        });
+        console.log(`Virtual printer: ${printer.uri}\nIts tray: ${printer.trayUrl}`);
+        await once(signal, 'abort');
+        await printer.close();
+      }),
+    );
+}

@@ -1,0 +1,23 @@
+import { errorKey, toFailure } from '@wireless-printing/core/errors';
+import { Command } from 'commander';
+import { addConvertCommand } from './commands/convert.ts';
+import { addOpenAction } from './commands/open.ts';
+import { addPrintCommand } from './commands/print.ts';
+import { addStatusCommand } from './commands/status.ts';
+import { addVirtualPrinterCommand } from './commands/virtual-printer.ts';
+import { sentence } from './terminal.ts';
+
+const program = new Command('wireless-printing').enablePositionalOptions();
+addPrintCommand(program);
+addConvertCommand(program);
+addStatusCommand(program);
+addVirtualPrinterCommand(program);
+addOpenAction(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  const { code, details } = toFailure(error);
+  console.error(sentence(errorKey(code), details));
+  process.exitCode = 1;
+}

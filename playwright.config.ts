@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium, QUIET_FLAGS } from '@wireless-printing/desktop/adapters/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 90_000,
+  expect: { timeout: 30_000 },
+  workers: 2,
+  fullyParallel: true,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: QUIET_FLAGS },
+  },
+  projects: [
+    { name: 'quick', testIgnore: '*.lan.spec.ts' },
+    { name: 'lan', testMatch: '*.lan.spec.ts' },
+  ],
+});

@@ -1,0 +1,22 @@
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { bundle, DIST, ifStale, ROOT } from './bundle.ts';
+
+const PAGE = 'apps/mobile/web/index.html';
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+export const buildWeb = (): Promise<void> =>
+  ifStale('web', async () => {
+    const { inputs } = await bundle({
+      entryPoints: ['apps/mobile/web/main.ts'],
+      outfile: join(DIST, 'web/main.js'),
+      minify: true,
+      jsx: 'automatic',
+      alias: { 'react-native': 'react-native-web' },
+      resolveExtensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
+      loader: { '.js': 'jsx', '.png': 'dataurl' },
+      define: { __DEV__: 'false', global: 'globalThis', 'process.env.NODE_ENV': '"production"' },
+    });
+    copyFileSync(join(ROOT, PAGE), join(DIST, 'web/index.html'));
+    return [...inputs, PAGE];
+  });

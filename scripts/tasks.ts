@@ -1,0 +1,61 @@
+import { spawnSync } from 'node:child_process';
+import { globSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { ROOT } from './build/bundle.ts';
+import { installSystemPackages, isRoot } from './system-packages.ts';
+
+const PROJECTS = [
+  '.',
+  'packages/core',
+  'packages/driverless',
+  'packages/engine',
+  'apps/mobile',
+  'apps/mobile/web',
+];
+
+function run(command: string, ...args: string[]) {
+  console.log(`\n> ${command} ${args.join(' ')}`);
+  const env = { ...process.env, PATH: join(ROOT, 'node_modules/.bin') + delimiter + process.env.PATH };
+  const { status } = spawnSync(command, args, { cwd: ROOT, env, stdio: 'inherit' });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+function onSealedNetwork(...command: string[]) {
+  if (isRoot) run('scripts/with-lan', ...command);
+  else console.log(`Skipped, because a sealed network needs root: ${command.join(' ')}`);
+}
+
+function test() {
+  installSystemPackages('test');
+  run('eslint', '--max-warnings', '0', '.');
+  run('prettier', '--check', '--log-level', 'warn', '.');
+  for (const project of PROJECTS) run('tsc', '-p', project);
+  run('vitest', 'run', '--project', 'quick');
+  onSealedNetwork('vitest', 'run', '--project', 'lan');
+  run('playwright', 'test', '--project', 'quick');
+  onSealedNetwork('playwright', 'test', '--project', 'lan');
+  run('node', 'scripts/phone/check.ts');
+}
+
+const TASKS: Record<string, (args: string[]) => void> = {
+  test,
+  'test:full'() {
+    installSystemPackages('full');
+    test();
+    run('vitest', 'run', '--project', 'full');
+  },
+  'test:acceptance'(args) {
+    installSystemPackages('test');
+    run('playwright', 'test', '--project', 'quick', 'acceptance', ...args);
+  },
+  'check:phone': (args) => run('node', 'scripts/phone/check.ts', ...args),
+  bench(names) {
+    installSystemPackages('full');
+    const chosen = (path: string) => names.length === 0 || names.some((name) => path.includes(name));
+    for (const path of globSync('bench/*.bench.ts', { cwd: ROOT }).filter(chosen)) run('node', path);
+  },
+  ios: (args) => run('npm', 'exec', '-w', 'apps/mobile', '--', 'react-native', 'run-ios', ...args),
+  android: (args) => run('npm', 'exec', '-w', 'apps/mobile', '--', 'react-native', 'run-android', ...args),
+};
+
+export const runTask = (name: string, args: string[]): void => TASKS[name]!(args);
