@@ -1,15 +1,36 @@
 import { parseFont } from './fonts.ts';
 
 const REFERENCE_SIZE = 1000;
-const MEASURES = [
-  'width',
-  'actualBoundingBoxLeft',
-  'actualBoundingBoxRight',
-  'actualBoundingBoxAscent',
-  'actualBoundingBoxDescent',
-  'fontBoundingBoxAscent',
-  'fontBoundingBoxDescent',
-] as const;
+
+/** Everything but the width is dear to work out and seldom read, so it waits until it is. */
+class ScaledMetrics {
+  readonly width: number;
+  readonly #large: TextMetrics;
+  readonly #scale: number;
+  constructor(large: TextMetrics, scale: number, spacing: number) {
+    this.#large = large;
+    this.#scale = scale;
+    this.width = large.width * scale + spacing;
+  }
+  get actualBoundingBoxLeft() {
+    return this.#large.actualBoundingBoxLeft * this.#scale;
+  }
+  get actualBoundingBoxRight() {
+    return this.#large.actualBoundingBoxRight * this.#scale;
+  }
+  get actualBoundingBoxAscent() {
+    return this.#large.actualBoundingBoxAscent * this.#scale;
+  }
+  get actualBoundingBoxDescent() {
+    return this.#large.actualBoundingBoxDescent * this.#scale;
+  }
+  get fontBoundingBoxAscent() {
+    return this.#large.fontBoundingBoxAscent * this.#scale;
+  }
+  get fontBoundingBoxDescent() {
+    return this.#large.fontBoundingBoxDescent * this.#scale;
+  }
+}
 
 /** Some systems round advances to whole pixels, which moves line breaks. This makes the page's canvases measure large and scale down. */
 export function measureTextPrecisely(): void {
@@ -31,11 +52,13 @@ export function measureTextPrecisely(): void {
       if (font !== rulerFont) ruler.font = at(REFERENCE_SIZE);
       rulerFont = font;
       Object.assign(ruler, { fontKerning, textAlign, textBaseline });
-      const large = measureLarge(text);
-      const metrics = {} as Record<(typeof MEASURES)[number], number>;
-      for (const name of MEASURES) metrics[name] = (large[name] * size) / REFERENCE_SIZE;
-      metrics.width += (parseFloat(letterSpacing) || 0) * [...text].length;
-      last = { key, metrics: metrics as TextMetrics };
+      const spacing = parseFloat(letterSpacing) || 0;
+      const metrics = new ScaledMetrics(
+        measureLarge(text),
+        size / REFERENCE_SIZE,
+        spacing && spacing * [...text].length,
+      );
+      last = { key, metrics: metrics as unknown as TextMetrics };
       return last.metrics;
     };
   }

@@ -8,6 +8,26 @@ export const HEADINGS = { x: 50, y: 22 };
 const STRIP_PIXELS = 12_000;
 const STRIP_CELLS = 600;
 const MAX_OVERFLOW_COLUMNS = 20;
+const HEADING_TEXT = '#444444';
+const HEADING_LINE = { colour: '#c8ccd0', width: 0.5 };
+
+/** Cropping alone would leave the headings' edge in sight, and their text to be found by a search. `mirroredAt` is where the cells of a right-to-left sheet end. */
+export function hideHeadings(pen: CanvasRenderingContext2D, mirroredAt?: number): void {
+  const fillText = pen.fillText.bind(pen);
+  const stroke = pen.stroke.bind(pen);
+  pen.fillText = (text, x, y, maxWidth) => {
+    const { a, b, c, d, e, f } = pen.getTransform();
+    const across = a * x + c * y + e;
+    const onHeading =
+      b * x + d * y + f < HEADINGS.y ||
+      (mirroredAt === undefined ? across < HEADINGS.x : across > mirroredAt);
+    // Text that runs on from a cell can start under a heading too.
+    if (!onHeading || pen.fillStyle !== HEADING_TEXT) fillText(text, x, y, maxWidth);
+  };
+  pen.stroke = () => {
+    if (pen.strokeStyle !== HEADING_LINE.colour || pen.lineWidth !== HEADING_LINE.width) stroke();
+  };
+}
 
 /**
  * The renderer does not tell the sizes that it gives rows and columns, and it grows rows to fit their text.

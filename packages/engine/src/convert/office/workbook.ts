@@ -3,7 +3,7 @@ import { XlsxWorkbook } from '@silurus/ooxml/xlsx';
 import type { Size } from '@wireless-printing/core/geometry';
 import type { Bytes, EngineContext } from '../../context.ts';
 import type { CanvasPdf } from '../canvas/canvas-pdf.ts';
-import { HEADINGS, measureGrid } from './grid.ts';
+import { HEADINGS, hideHeadings, measureGrid } from './grid.ts';
 import { expandHeader } from './header-footer.ts';
 import type { LoadOptions } from './load-options.ts';
 import { readPageSetup } from './page-setup.ts';
@@ -58,13 +58,7 @@ export async function drawWorkbook(
         rows: rows.last - rows.first + 1,
         cols: columns.last - columns.first + 1,
       };
-      // The headings' own letters and numbers would be hidden by the crop, but still found by a search.
-      const fillText = drawing.context.fillText;
-      drawing.context.fillText = (text, x, y, maxWidth) => {
-        const at = drawing.context.getTransform().transformPoint({ x, y });
-        const inside = sheet.rightToLeft ? at.x < crop.width : at.x >= HEADINGS.x;
-        if (inside && at.y >= HEADINGS.y) fillText(text, x, y, maxWidth);
-      };
+      hideHeadings(drawing.context, sheet.rightToLeft ? crop.width : undefined);
       await workbook.renderViewport(drawing.canvas, index, viewport, {
         width: crop.width + HEADINGS.x,
         height: crop.height + HEADINGS.y,

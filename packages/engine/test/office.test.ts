@@ -1,0 +1,101 @@
+import { execFileSync } from 'node:child_process';
+import { utils, write } from '@e965/xlsx';
+import { corpusPath, hasCorpus } from '@wireless-printing/testing/corpus';
+import { convertOfficeFile, makeDocx, makeXlsx } from '@wireless-printing/testing/office';
+import { createRig } from '@wireless-printing/testing/rig';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+let rig;
+beforeAll(async () => void (rig = await createRig({ route: 'phone' })));
+afterAll(() => rig.close());
+
+const pagesOf = (pdf) =>
+  execFileSync('pdftotext', ['-layout', pdf, '-'], { encoding: 'utf8' }).split('\f').slice(0, -1);
+async function convert(bytes, options = {}) {
+  const result = await convertOfficeFile(rig, await rig.put(bytes, 'bin'), options);
+  return { ...result, pages: pagesOf(result.pdf) };
+}
+const numbered = (count) => Array.from({ length: count }, (_, at) => [`row${at + 1}`, at]);
+
+test('a Calibri form filled to its last line stays one page', async () => {
+  // 48 lines of 13.43 points fill the 648 between the margins.
+  const lines = Array.from({ length: 49 }, (_, at) => `Line ${at + 1}`);
+  const full = await convert(makeDocx(lines.slice(0, 48)));
+  expect(full.pages).toHaveLength(1);
+  expect(full.notes).toEqual([]);
+  expect((await convert(makeDocx(lines))).pages).toHaveLength(2);
+});
+
+test('a font without a match is named', async () => {
+  expect((await convert(makeDocx(['Hello'], 'Papyrus'))).notes).toEqual([
+    { code: 'fontReplaced', names: ['Papyrus'] },
+  ]);
+});
+
+test('text in every script can be read back from a sound PDF', async () => {
+  const words = ['Příliš', 'Привет', 'γειά', 'مرحبا', 'שלום', 'नमस्ते', 'สวัสดี', '你好'];
+  const { pdf, pages } = await convert(makeXlsx(words.flatMap((word) => [[word], []])));
+  for (const word of words) expect(pages[0]).toContain(word);
+  execFileSync('qpdf', ['--check', pdf]);
+});
+
+test('a long sheet prints each row once, under its titles and over its footer', async () => {
+  const after = '<headerFooter><oddFooter>&amp;CPage &amp;P of &amp;N</oddFooter></headerFooter>';
+  const { pages } = await convert(
+    makeXlsx([['Title'], ...numbered(700)], { after, names: { Print_Titles: '$1:$1' } }),
+  );
+  expect(pages.join().match(/row\d+/g)).toEqual(numbered(700).map(([name]) => name));
+  pages.forEach((page, at) =>
+    expect(page).toMatch(new RegExp(`^\\s*Title[^]*Page ${at + 1} of ${pages.length}`)),
+  );
+});
+
+test('a print area and a break are kept', async () => {
+  const after = '<rowBreaks><brk id="3" man="1"/></rowBreaks>';
+  const { pages } = await convert(makeXlsx(numbered(9), { after, names: { Print_Area: '$A$2:$A$5' } }));
+  expect(pages.map((page) => page.trim().split(/\s+/))).toEqual([
+    ['row2', 'row3'],
+    ['row4', 'row5'],
+  ]);
+});
+
+test.each([false, true])('a wide sheet fits the paper, right to left: %s', async (mirrored) => {
+  const row = Array.from({ length: 20 }, (_, at) => `c${at}`);
+  const before = `<sheetViews><sheetView rightToLeft="${+mirrored}" workbookViewId="0"/></sheetViews>`;
+  const { pages } = await convert(makeXlsx([row], { before }));
+  expect(pages.map((page) => page.trim().split(/\s+/))).toEqual([mirrored ? row.toReversed() : row]);
+});
+
+test.each(['xls', 'xlsb', 'ods', 'fods'])('%s prints its cells', async (bookType) => {
+  const bytes = write(utils.book_new(utils.aoa_to_sheet([['R&D', 12.5]]), 'One'), {
+    type: 'buffer',
+    bookType,
+  });
+  expect((await convert(bytes)).pages[0]).toMatch(/R&D\s+12\.5/);
+});
+
+test('an empty sheet is refused', async () => {
+  await expect(convert(makeXlsx([]))).rejects.toMatchObject({ code: 'office.nothingToPrint' });
+});
+
+test('Cancel stops a conversion, and the next one works', async () => {
+  const stop = new AbortController();
+  const cancelled = convert(makeXlsx(numbered(3000)), {
+    signal: stop.signal,
+    onProgress: () => stop.abort(),
+  });
+  await expect(cancelled).rejects.toMatchObject({ code: 'common.cancelled' });
+  expect((await convert(makeDocx(['After']))).pages[0]).toContain('After');
+});
+
+test.skipIf(!hasCorpus).each([
+  ['poi-bug53475-password-is-pass.docx', 'pass'],
+  ['poi-protected_passtika.xlsx', 'tika'],
+])('%s opens with its password alone', async (name, password) => {
+  const path = await rig.putFile(corpusPath('files', name));
+  await expect(convertOfficeFile(rig, path)).rejects.toMatchObject({ code: 'common.passwordNeeded' });
+  await expect(convertOfficeFile(rig, path, { password: 'no' })).rejects.toMatchObject({
+    code: 'common.passwordWrong',
+  });
+  expect(pagesOf((await convertOfficeFile(rig, path, { password })).pdf)[0]).toMatch(/\w{4}/);
+});

@@ -1,0 +1,96 @@
+import {
+  convertToPdf,
+  onlyPassword,
+  type ConvertOptions,
+} from '@wireless-printing/core/convert/convert-to-pdf';
+import type { ConvertPorts } from '@wireless-printing/core/convert/converter';
+import { PAPER_SIZES } from '@wireless-printing/core/paper';
+import { temporaryPath } from '@wireless-printing/core/storage/paths';
+import { strToU8, zipSync } from 'fflate';
+import type { Rig } from './rig.ts';
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const LINKS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const TYPES = 'application/vnd.openxmlformats-officedocument';
+
+const links = (targets: [type: string, target: string][]) =>
+  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${targets.map(([type, target], at) => `<Relationship Id="r${at}" Type="${LINKS}/${type}" Target="${target}"/>`).join('')}</Relationships>`;
+
+function pack(types: Record<string, string>, parts: Record<string, string>) {
+  const overrides = Object.entries(types).map(
+    ([path, type]) => `<Override PartName="/${path}" ContentType="${TYPES}.${type}+xml"/>`,
+  );
+  const all = {
+    '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>${overrides.join('')}</Types>`,
+    '_rels/.rels': links([['officeDocument', Object.keys(types)[0]!]]),
+    ...parts,
+  };
+  return zipSync(Object.fromEntries(Object.entries(all).map(([path, xml]) => [path, strToU8(xml)])));
+}
+
+/** 11-point paragraphs on US Letter with margins of an inch. */
+export function makeDocx(paragraphs: string[], font = 'Calibri') {
+  const style = `<w:rPr><w:rFonts w:ascii="${font}" w:hAnsi="${font}"/><w:sz w:val="22"/></w:rPr>`;
+  const body = paragraphs
+    .map(
+      (text) =>
+        `<w:p><w:pPr><w:spacing w:after="0"/>${style}</w:pPr><w:r>${style}<w:t>${text}</w:t></w:r></w:p>`,
+    )
+    .join('');
+  const page =
+    '<w:sectPr><w:pgSz w:w="12240" w:h="15840"/><w:pgMar w:top="1440" w:right="1440" w:bottom="1440" w:left="1440"/></w:sectPr>';
+  return pack(
+    { 'word/document.xml': 'wordprocessingml.document.main' },
+    {
+      'word/document.xml': `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${body}${page}</w:body></w:document>`,
+    },
+  );
+}
+
+/** One sheet, "S". `before` and `after` are XML around the cells; `names` are built-in names such as Print_Area. */
+export function makeXlsx(
+  rows: (string | number)[][],
+  {
+    before = '',
+    after = '',
+    names = {},
+  }: { before?: string; after?: string; names?: Record<string, string> } = {},
+) {
+  const namespace = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+  const cell = (value: string | number, at: string) =>
+    typeof value === 'number'
+      ? `<c r="${at}"><v>${value}</v></c>`
+      : `<c r="${at}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  const data = rows.map(
+    (row, r) =>
+      `<row r="${r + 1}">${row.map((value, c) => cell(value, String.fromCharCode(65 + c) + (r + 1))).join('')}</row>`,
+  );
+  const defined = Object.entries(names).map(
+    ([name, range]) => `<definedName name="_xlnm.${name}" localSheetId="0">S!${range}</definedName>`,
+  );
+  return pack(
+    { 'xl/workbook.xml': 'spreadsheetml.sheet.main', 'xl/worksheets/sheet1.xml': 'spreadsheetml.worksheet' },
+    {
+      'xl/workbook.xml': `<workbook ${namespace} xmlns:r="${LINKS}"><sheets><sheet name="S" sheetId="1" r:id="r0"/></sheets><definedNames>${defined.join('')}</definedNames></workbook>`,
+      'xl/_rels/workbook.xml.rels': links([['worksheet', 'worksheets/sheet1.xml']]),
+      'xl/worksheets/sheet1.xml': `<worksheet ${namespace}>${before}<sheetData>${data.join('')}</sheetData>${after}</worksheet>`,
+    },
+  );
+}
+
+/** Converts a file in the rig under a name that says nothing of its kind, and gives the PDF's absolute path. */
+export async function convertOfficeFile(
+  rig: Rig,
+  path: string,
+  { password, ...options }: Partial<ConvertOptions> & { password?: string } = {},
+) {
+  const outputPath = temporaryPath('pdf');
+  const ports = { files: rig.files, engine: rig.engine } as unknown as ConvertPorts;
+  const { notes } = await convertToPdf(ports, [{ path, name: 'file' }], {
+    paper: PAPER_SIZES.letter,
+    askPassword: onlyPassword(password),
+    outputPath,
+    ...options,
+  });
+  return { pdf: rig.files.resolve(outputPath), notes };
+}
