@@ -6,7 +6,7 @@ import { popplerText, run } from '@wireless-printing/testing/tools';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createEditor } from '../src/editing/editor.ts';
 import { toDrawing } from '../src/editing/strokes.ts';
-import { createFileJournal } from '../src/library/file-journal.ts';
+import { createLibrary } from '../src/library/library.ts';
 import { createIndexer } from '../src/library/indexer.ts';
 
 let rig: Rig;
@@ -14,8 +14,7 @@ beforeAll(async () => void (rig = await createRig()), 120_000);
 afterAll(() => rig.close());
 
 function editorOn({ database, files } = rig) {
-  const change = async (decide: any) => createFileJournal(database, files).commit(await decide());
-  return createEditor({ database, files, engine: rig.engine, library: { get: rig.library.get, change } });
+  return createEditor({ database, files, engine: rig.engine, library: createLibrary({ database, files }) });
 }
 async function imported(bytes: Uint8Array) {
   const path = await rig.put(bytes);
@@ -106,6 +105,7 @@ test('a redacted secret leaves the index at once, and the device with the earlie
     [],
   );
   expect(await rig.library.list({ search: 'secret1234' })).toEqual([]);
+  await rig.library.setIndex(document, { text: 'SECRET1234', thumbnail: null });
   await editor.removeVersions(document.id);
   expect(await rig.files.list(`documents/${document.id}`)).toHaveLength(1);
   await indexer.catchUp();

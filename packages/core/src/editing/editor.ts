@@ -10,7 +10,7 @@ import type { Files } from '../ports/files.ts';
 import { withTemporaryFolder } from '../storage/paths.ts';
 import { createRecords } from '../storage/records.ts';
 import { editPdf } from './edit-pdf.ts';
-import { createVersions, type NewVersion, type VersionedLibrary } from './versions.ts';
+import { createVersions, type NewVersion, type VersionedLibrary } from '../library/versions.ts';
 
 export interface OpenDocument {
   document: Document;

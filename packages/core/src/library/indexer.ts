@@ -50,7 +50,7 @@ export function createIndexer({
 
   const index = (document: Document) =>
     withTemporaryFolder(files, async (folder) =>
-      library.setIndex(document.id, await read(document, `${folder}/thumbnail.jpg`)),
+      library.setIndex(document, await read(document, `${folder}/thumbnail.jpg`)),
     );
 
   const catchUp = () =>

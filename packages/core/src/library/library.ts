@@ -57,6 +57,7 @@ export function createLibrary({ database, files }: { database: Database; files: 
 
   return {
     get,
+    change,
     subscribe: changes.subscribe,
 
     /** Once at launch: migrates, and clears away what an interrupted run left. */
@@ -137,8 +138,10 @@ export function createLibrary({ database, files }: { database: Database; files: 
         ],
       })),
 
-    setIndex: (id: string, { text, thumbnail }: { text: string; thumbnail: string | null }) =>
+    setIndex: ({ id, version }: Document, { text, thumbnail }: { text: string; thumbnail: string | null }) =>
       change(async () => {
+        // What was read from an earlier version may hold words that have since been redacted.
+        if ((await get(id)).version !== version) return { statements: [] };
         const arriving = thumbnail ? [{ from: thumbnail, to: `${folderOf(id)}/${newId()}.jpg` }] : [];
         const document = { ...(await get(id)), thumbnailPath: arriving[0]?.to ?? null };
         return {

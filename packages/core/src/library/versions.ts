@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { AppError } from '../errors.ts';
 import { newId } from '../ids.ts';
-import type { FileChange } from '../library/file-journal.ts';
+import type { FileChange } from './file-journal.ts';
 import { documentSchema, documentVersionSchema, type Document } from '../model/document.ts';
 import type { Database, Statement } from '../ports/database.ts';
 import type { Files } from '../ports/files.ts';
