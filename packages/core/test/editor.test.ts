@@ -167,3 +167,19 @@ test('a digital signature still verifies after the form is filled', async () => 
   expect(await run('pdfsig', ['-nssdir', keys, '-no-ocsp', saved])).toContain('Signature is Valid');
   expect(await popplerText(saved)).toContain('Łódź 4');
 }, 60_000);
+
+test('a shaped word leaves the font that other pages share when its page is deleted', async () => {
+  const editor = editorOn();
+  const document = await imported(await numberedPdf(2));
+  const { id } = document;
+  await editor.save(
+    { document },
+    { values: {}, marks: [typed(id, 'ลับ'), { ...typed(id, '日本'), page: 1 }] },
+    [],
+  );
+  const unpacked = async () => (await run('qpdf', ['--qdf', await current(id), '-'])).toUpperCase();
+  expect(await unpacked()).toContain('0E250E310E1A');
+  await editor.arrange({ document: await rig.library.get(id) }, [{ page: 1, turns: 0 }]);
+  expect(await unpacked()).not.toContain('0E250E310E1A');
+  expect(await popplerText(await current(id))).toContain('日本');
+}, 60_000);

@@ -11,6 +11,12 @@ import {
 import { textOf } from './fields.ts';
 import { decoded, dictsOf, get, itemsOf, latin1, name, type ObjectFile } from './object-file.ts';
 import { contentOf, entriesOf, inherited, type Page } from './pages.ts';
+import { createWordFontPruner } from './word-fonts.ts';
+
+interface Walk {
+  visited: Set<PDFObject>;
+  wordFonts: ReturnType<typeof createWordFontPruner>;
+}
 
 /** Gives each page what it inherited and makes `pages` the whole page tree. */
 export function replacePageTree({ context, catalog }: ObjectFile, pages: Page[]): void {
@@ -27,7 +33,7 @@ export function replacePageTree({ context, catalog }: ObjectFile, pages: Page[])
 }
 
 /** Pages often share one list of resources, which would keep a removed page's pictures in the file. */
-function keepUsedResources(holder: PDFDict, content: string, visited: Set<PDFObject>) {
+function keepUsedResources(holder: PDFDict, content: string, walk: Walk) {
   const resources = get(holder, 'Resources');
   if (!(resources instanceof PDFDict)) return;
   const used = new Set<string>();
@@ -36,6 +42,7 @@ function keepUsedResources(holder: PDFDict, content: string, visited: Set<PDFObj
       used.add(key!.replace(/#(\w\w)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16))));
   };
   noteNames(content);
+  walk.wordFonts.note(get(resources, 'Font'), content);
   const byName = (kind: string) => {
     const list = get(resources, kind);
     return new Map(
@@ -50,8 +57,10 @@ function keepUsedResources(holder: PDFDict, content: string, visited: Set<PDFObj
     for (const inner of [forms, patterns].map((list) => holder.context.lookup(list.get(key)?.value))) {
       if (!(inner instanceof PDFStream) || get(inner.dict, 'Subtype') === name('Image')) continue;
       if (!inner.dict.has(name('Resources'))) noteNames(latin1.decode(decoded(inner)));
-      else if (!visited.has(inner))
-        keepUsedResources(inner.dict, latin1.decode(decoded(inner)), visited.add(inner));
+      else if (!walk.visited.has(inner)) {
+        walk.visited.add(inner);
+        keepUsedResources(inner.dict, latin1.decode(decoded(inner)), walk);
+      }
     }
   }
   const own = resources.clone();
@@ -107,17 +116,18 @@ function blankBookmarks({ catalog }: ObjectFile, pages: Set<PDFObject>) {
 export function scrub(file: ObjectFile, kept: Page[], affected: Page[], lostAnnotations: PDFObject[]): void {
   const { context, catalog } = file;
   blankBookmarks(file, new Set(affected.map(({ dict }) => dict)));
-  const visited = new Set<PDFObject>();
+  const walk: Walk = { visited: new Set(), wordFonts: createWordFontPruner() };
   for (const { dict } of kept) {
-    keepUsedResources(dict, contentOf(dict), visited);
+    keepUsedResources(dict, contentOf(dict), walk);
     for (const annotation of dictsOf(get(dict, 'Annots'))) {
       const normal = get(get(annotation, 'AP'), 'N');
       for (const state of normal instanceof PDFDict ? normal.values() : [normal]) {
         const look = context.lookup(state);
-        if (look instanceof PDFStream) keepUsedResources(look.dict, latin1.decode(decoded(look)), visited);
+        if (look instanceof PDFStream) keepUsedResources(look.dict, latin1.decode(decoded(look)), walk);
       }
     }
   }
+  walk.wordFonts.prune();
   const form = get(catalog, 'AcroForm');
   if (form instanceof PDFDict) {
     pruneFields(form, 'Fields', new Set(kept.flatMap(({ dict }) => dictsOf(get(dict, 'Annots')))));
