@@ -88,6 +88,19 @@ test('Cancel stops a conversion, and the next one works', async () => {
   expect((await convert(makeDocx(['After']))).pages[0]).toContain('After');
 });
 
+test('a long document reports progress, and can be cancelled, while it is still being laid out', async () => {
+  const stop = new AbortController();
+  const shares = [];
+  const onProgress = ({ done, total }) => (shares.push(done / total), stop.abort());
+  const cancelled = convert(makeDocx(Array(3000).fill('Some words. '.repeat(30))), {
+    signal: stop.signal,
+    onProgress,
+  });
+  await expect(cancelled).rejects.toMatchObject({ code: 'common.cancelled' });
+  expect(shares[0]).toBeLessThan(0.3);
+  expect((await convert(makeDocx(['After']))).pages[0]).toContain('After');
+});
+
 test.skipIf(!hasCorpus).each([
   ['poi-bug53475-password-is-pass.docx', 'pass'],
   ['poi-protected_passtika.xlsx', 'tika'],

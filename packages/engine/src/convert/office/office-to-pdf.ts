@@ -15,6 +15,8 @@ import { drawWorkbook } from './workbook.ts';
 const EMU_PER_POINT = 12_700;
 /** Equations and effects arrive as bitmaps of this many pixels to a CSS pixel. */
 const DETAIL = 3;
+const LAYOUT_PERCENT = 70;
+const TYPICAL_PAGES = 20;
 const REFUSALS: Record<string, ErrorCode> = {
   'legacy-binary-format': 'common.unsupported',
   'unsupported-content': 'common.unsupported',
@@ -31,11 +33,26 @@ async function addPage(
 }
 
 async function drawDocument(bytes: Bytes, options: LoadOptions, pdf: CanvasPdf, context: EngineContext) {
-  const file = await DocxDocument.load(bytes.slice().buffer, options);
+  const stop = new AbortController();
+  const file = await DocxDocument.load(bytes.slice().buffer, {
+    ...options,
+    signal: stop.signal,
+    sliceLayout: true,
+    // The page count is unknown until layout ends, so the bar only approaches the end of layout's share.
+    onLayoutProgress: ({ committedUnits: pages }) =>
+      void context
+        .checkpoint({ done: (LAYOUT_PERCENT * pages) / (pages + TYPICAL_PAGES), total: 100 })
+        .catch((reason: unknown) => stop.abort(reason)),
+  }).catch((error: unknown) => {
+    throw stop.signal.aborted ? stop.signal.reason : error;
+  });
   try {
     await file.waitUntilLayoutComplete();
     for (let page = 0; page < file.pageCount; page++) {
-      await context.checkpoint({ done: page, total: file.pageCount });
+      await context.checkpoint({
+        done: LAYOUT_PERCENT + ((100 - LAYOUT_PERCENT) * page) / file.pageCount,
+        total: 100,
+      });
       const { widthPt: width, heightPt: height } = file.pageSize(page);
       await addPage(pdf, { width, height }, (canvas, scale) => file.renderPage(canvas, page, scale));
     }
