@@ -10,6 +10,8 @@ export default {
   print: 'Print',
   retry: 'Retry',
   openSettings: 'Open Settings',
+  problem: 'That did not work',
+  loading: 'Loading',
   pages_one: '{{count}} page',
   pages_other: '{{count}} pages',
   errors: {
@@ -26,6 +28,7 @@ export default {
     passwordNeeded: 'This file is locked. It needs its password.',
     passwordWrong: 'That password does not open this file.',
     noChromium: 'This file needs Chromium or Chrome. Install one, or set CHROMIUM to its path.',
+    hostGone: 'The app has been stopped, or opened in another tab. Reload this page.',
     notAFile: 'There is no file at {{path}}.',
     engineStopped: 'The device ran out of memory for this document. Close other apps and try again.',
     noWebAssembly:

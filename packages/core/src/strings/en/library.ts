@@ -1,4 +1,17 @@
 export default {
+  title: 'Files',
+  empty: 'No documents yet. Print, scan or import to start.',
+  noMatches: 'Nothing matches. Try fewer words.',
+  search: 'Search titles and text',
+  sort: 'Sort by',
+  sorts: { date: 'Newest', name: 'Name' },
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  page: 'Page {{page}}',
+  rename: 'Rename',
+  name: 'Name',
+  deleteTitle: 'Delete this document?',
+  deleteBody: '“{{title}}” and its print jobs will be removed from this device.',
   errors: {
     changed: 'This document was changed meanwhile. Open it again.',
     outsideFolder: 'That path is outside the data folder.',

@@ -1,1 +1,12 @@
-export default {};
+export default {
+  title: 'Print',
+  noWifi: 'Connect to the same Wi-Fi as your printer',
+  photos: 'Photos',
+  files: 'Files',
+  cloud: 'Cloud Drives',
+  scan: 'Scan',
+  opening: 'Opening…',
+  photosTitle_one: 'Photo',
+  photosTitle_other: '{{count}} photos',
+  password: { title: 'This file is locked', label: 'Password for {{name}}', open: 'Open' },
+};

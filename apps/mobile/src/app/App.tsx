@@ -1,0 +1,34 @@
+import { StatusBar, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { EngineHost } from '../platform/engine';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { useColors } from '../ui/theme';
+import { launch } from './launch';
+import { Navigator } from './Navigator';
+import { Prompts } from './prompts';
+import { store } from './store';
+import { sentenceOf, t } from './strings';
+import { useLoaded } from './use-loaded';
+
+export default function App() {
+  const { value: ready, failure } = useLoaded(launch);
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <StatusBar barStyle={useColorScheme() === 'dark' ? 'light-content' : 'dark-content'} />
+        <View style={{ flex: 1, backgroundColor: useColors().background }}>
+          <EngineHost />
+          {ready && <Navigator />}
+          {failure && (
+            <Screen title={t('common.appName')}>
+              <Notice text={sentenceOf(failure)} />
+            </Screen>
+          )}
+          <Prompts />
+        </View>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

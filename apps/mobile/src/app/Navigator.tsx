@@ -1,0 +1,77 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Folder from 'lucide-react-native/icons/folder';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Printer from 'lucide-react-native/icons/printer';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Settings from 'lucide-react-native/icons/settings';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DocumentScreen } from '../features/files/DocumentScreen';
+import { FilesScreen } from '../features/files/FilesScreen';
+import { JobResultScreen } from '../features/jobs/JobResultScreen';
+import { PreviewScreen } from '../features/preview/PreviewScreen';
+import { PrintScreen } from '../features/print/PrintScreen';
+import { PrintersScreen } from '../features/printers/PrintersScreen';
+import { ScanScreen } from '../features/scan/ScanScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { PaywallScreen } from '../features/subscription/PaywallScreen';
+import { TipScreen, TipsScreen } from '../features/tips/TipsScreens';
+import { useColors } from '../ui/theme';
+import { navigator, type Routes } from './navigation';
+import { t } from './strings';
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator<Routes>();
+const TABS = [
+  { area: 'sources', Icon: Printer, screen: PrintScreen },
+  { area: 'scan', Icon: ScanLine, screen: ScanScreen },
+  { area: 'library', Icon: Folder, screen: FilesScreen },
+  { area: 'tips', Icon: Lightbulb, screen: TipsScreen },
+  { area: 'settings', Icon: Settings, screen: SettingsScreen },
+] as const;
+
+function Tabs() {
+  const { muted } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: muted,
+        tabBarStyle: { height: 58 + bottom },
+        tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
+      }}
+    >
+      {TABS.map(({ area, Icon, screen }) => (
+        <Tab.Screen
+          key={area}
+          name={area}
+          component={screen}
+          options={{ title: t(`${area}.title`), tabBarIcon: ({ color }) => <Icon size={22} color={color} /> }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator() {
+  const { accent, background, card, text, line } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, primary: accent, background, card, text, border: line },
+  };
+  return (
+    <NavigationContainer ref={navigator} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Preview" component={PreviewScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="JobResult" component={JobResultScreen} />
+        <Stack.Screen name="Printers" component={PrintersScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Tip" component={TipScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { createIndexer } from '@wireless-printing/core/library/indexer';
+import { createLibrary } from '@wireless-printing/core/library/library';
+import { createJobQueue } from '@wireless-printing/core/printing/jobs';
+import { createPrinters } from '@wireless-printing/core/printing/printers';
+import { createEntitlements } from '@wireless-printing/core/subscription/entitlements';
+import { createLocalEntitlementService } from '@wireless-printing/core/subscription/local-service';
+import { createPrinterClient } from '@wireless-printing/driverless/client';
+import { background } from '../platform/background';
+import { database } from '../platform/database';
+import { engine } from '../platform/engine';
+import { files } from '../platform/files';
+import { htmlRenderer } from '../platform/html-renderer';
+import { printDialog } from '../platform/print-dialog';
+import { sockets } from '../platform/sockets';
+import { convertToJpeg } from '../platform/system-image';
+
+export const library = createLibrary({ database, files });
+export const ports = {
+  background,
+  convertToJpeg,
+  database,
+  engine,
+  files,
+  htmlRenderer,
+  library,
+  printDialog,
+  printerClient: createPrinterClient(sockets),
+};
+export const indexer = createIndexer(ports);
+export const printers = createPrinters(ports);
+export const jobQueue = createJobQueue(ports);
+export const entitlementService = createLocalEntitlementService(database);
+export const entitlements = createEntitlements(database, entitlementService);

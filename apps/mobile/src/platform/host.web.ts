@@ -1,0 +1,23 @@
+import { AppError, type Failure } from '@wireless-printing/core/errors';
+import type { HostCalls } from '@wireless-printing/core/ports/host';
+import { createPeer } from '@wireless-printing/core/rpc';
+
+const link = new WebSocket(new URL('calls', location.href.replace(/^http/, 'ws')));
+const opened = new Promise((resolve) => (link.onopen = resolve));
+
+/** The Node process that serves this page. */
+export const host = createPeer<HostCalls, object>(
+  (message) => void opened.then(() => link.send(JSON.stringify(message))),
+  {},
+);
+link.onmessage = ({ data }) => host.receive(JSON.parse(data));
+link.onclose = () => host.close(new AppError('common.hostGone'));
+
+export const fileUrl = (path: string): string => new URL(`files/${path}`, location.href).href;
+
+export async function appendBlob(path: string, body: Blob): Promise<void> {
+  const response = await fetch(fileUrl(path), { method: 'POST', body });
+  if (response.ok) return;
+  const { code, details } = (await response.json()) as Failure;
+  throw new AppError(code, details);
+}

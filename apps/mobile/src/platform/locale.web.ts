@@ -1,0 +1,1 @@
+export const region: string | undefined = new Intl.Locale(navigator.language).maximize().region;

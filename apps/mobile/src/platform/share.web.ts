@@ -1,0 +1,8 @@
+import { fileUrl } from './host.web';
+
+/** A download makes no copy of ours. */
+export const clearSharedCopy = async (): Promise<void> => undefined;
+
+export async function sharePdf(path: string, fileName: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: fileUrl(path), download: fileName }).click();
+}

@@ -1,0 +1,3 @@
+import { host } from './host.web';
+
+export const findVirtualPrinter = () => host.call('virtualPrinter', null);

@@ -1,0 +1,71 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { Text } from './Text';
+import { pressedLook, RADIUS, TOUCH, useColors } from './theme';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  disabled?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  disabled,
+  busy,
+  look = 'main',
+}: Props & { busy?: boolean; look?: 'main' | 'quiet' | 'danger' }) {
+  const colors = useColors();
+  const color = ({ main: 'onAccent', quiet: 'accent', danger: 'danger' } as const)[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled || busy}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.button,
+        look === 'main' && { backgroundColor: colors.accent, minHeight: 52 },
+        disabled ? styles.disabled : pressedLook(pressed),
+      ]}
+    >
+      {busy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <Text kind="strong" color={color} centred style={look === 'main' && styles.mainLabel}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+export function IconButton({ icon: Icon, label, onPress, disabled }: Props & { icon: LucideIcon }) {
+  const colors = useColors();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.icon, disabled ? styles.disabled : pressedLook(pressed)]}
+    >
+      <Icon size={22} color={colors.accent} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH,
+    borderRadius: RADIUS,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  mainLabel: { fontSize: 17, lineHeight: 22 },
+  icon: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.4 },
+});

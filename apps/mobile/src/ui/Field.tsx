@@ -1,0 +1,34 @@
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Text } from './Text';
+import { useColors } from './theme';
+
+/** With a placeholder, the label is only spoken. */
+export function Field({ label, error, ...input }: TextInputProps & { label: string; error?: string }) {
+  const colors = useColors();
+  const look = {
+    color: colors.text,
+    backgroundColor: colors.card,
+    borderColor: error ? colors.danger : colors.line,
+  };
+  return (
+    <View style={styles.field}>
+      {input.placeholder ? null : <Text kind="caption">{label}</Text>}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, look]}
+        {...input}
+      />
+      {error ? (
+        <Text role="alert" kind="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  input: { minHeight: 48, borderRadius: 12, borderWidth: 1, paddingHorizontal: 12, fontSize: 16 },
+});

@@ -1,0 +1,33 @@
+import type { Size } from '@wireless-printing/core/geometry';
+import type { ReactNode } from 'react';
+import { Image, View } from 'react-native';
+import { useColors } from './theme';
+
+/** A page drawn as paper, blank until its picture is there. */
+export function Paper({
+  size,
+  uri,
+  label,
+  children,
+}: {
+  size: Size;
+  uri?: string;
+  label?: string;
+  children?: ReactNode;
+}) {
+  const colors = useColors();
+  return (
+    <View style={{ ...size, backgroundColor: colors.paper, boxShadow: '0 1px 6px rgba(0, 0, 0, 0.22)' }}>
+      {uri ? (
+        <Image
+          source={{ uri }}
+          accessibilityLabel={label}
+          resizeMode="contain"
+          fadeDuration={0}
+          style={size}
+        />
+      ) : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { useColorScheme } from 'react-native';
+
+const light = {
+  background: '#f4f5f8',
+  card: '#ffffff',
+  line: '#e3e5eb',
+  text: '#161922',
+  muted: '#5c6373',
+  accent: '#2451d6',
+  softAccent: '#e8edfc',
+  onAccent: '#ffffff',
+  good: '#157a45',
+  danger: '#b3261e',
+  warning: '#6b4700',
+  softWarning: '#fdf0d5',
+  paper: '#ffffff',
+  scrim: '#11131980',
+};
+const dark: typeof light = {
+  background: '#111319',
+  card: '#1c1f28',
+  line: '#2b2f3b',
+  text: '#f0f2f6',
+  muted: '#a0a7b8',
+  accent: '#8fabff',
+  softAccent: '#252e4d',
+  onAccent: '#0e1530',
+  good: '#6fd49b',
+  danger: '#ffa8a0',
+  warning: '#f7d58a',
+  softWarning: '#3a2f14',
+  paper: '#ffffff',
+  scrim: '#000000a0',
+};
+
+export type ColorRole = keyof typeof light;
+export const useColors = () => (useColorScheme() === 'dark' ? dark : light);
+
+export const RADIUS = 16;
+export const TOUCH = 44;
+/** Keeps content at a readable width in a wide window. */
+export const READABLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+export const pressedLook = (pressed: boolean) => ({ opacity: pressed ? 0.6 : 1 });

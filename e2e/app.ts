@@ -1,0 +1,83 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test as base, expect, type Page } from '@playwright/test';
+import { startApp } from '@wireless-printing/testing/command';
+
+export { expect };
+
+/** Runs in the page: the system dialog, which keeps what it was given and ends as the test chose. */
+function installDialog() {
+  const page = window as any;
+  page.dialogResult = { outcome: 'printed', printerKey: null, ending: null };
+  page.dialogs = [];
+  page.printDialogStandIn = {
+    async print(request: any) {
+      const pdf = await (await fetch(`files/${request.path}`)).bytes();
+      page.dialogs.push({ ...request, pdf: (pdf as any).toBase64() });
+      return page.dialogResult;
+    },
+  };
+}
+
+async function openApp(page: Page, folder: string) {
+  const data = join(folder, 'data');
+  let running = await startApp(data);
+  await page.addInitScript(installDialog);
+  await page.goto(running.url);
+  const button = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last();
+  const radio = (name: string | RegExp) => page.getByRole('radio', { name, exact: true });
+
+  return {
+    data,
+    button,
+    radio,
+    trayUrl: () => running.trayUrl,
+    tab: (name: string) => page.getByRole('tab', { name }).click(),
+    heading: (name: string) => page.getByRole('heading', { name, exact: true }),
+    async pick(tile: string, files: Record<string, Buffer>) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(tile).click()]);
+      await chooser.setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: '' })));
+    },
+    async subscribe() {
+      await this.tab('Settings');
+      await button(/Not subscribed/).click();
+      await button('Subscribe').click();
+      await expect(page.getByText('Subscribed', { exact: true })).toBeVisible();
+      await this.tab('Print');
+    },
+    async addPrinter(address: string) {
+      await button('Change').click();
+      await page.getByLabel('Printer address').fill(address);
+      await button('Add printer').click();
+      await expect(button('Add printer')).toBeHidden();
+    },
+    /** What the system dialog was given, each with its PDF saved at `file`. */
+    async dialogs() {
+      return (await page.evaluate(() => (window as any).dialogs)).map((dialog: any, index: number) => {
+        const file = join(folder, `dialog-${index}.pdf`);
+        writeFileSync(file, dialog.pdf, 'base64');
+        return { ...dialog, file };
+      });
+    },
+    async restart() {
+      await running.stop();
+      running = await startApp(data);
+      await page.goto(running.url);
+    },
+    stop: () => running.stop(),
+  };
+}
+
+export const test = base.extend<{ app: Awaited<ReturnType<typeof openApp>> }>({
+  async app({ page }, use) {
+    const folder = mkdtempSync(join(tmpdir(), 'app-'));
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    const app = await openApp(page, folder);
+    await use(app);
+    await app.stop();
+    rmSync(folder, { recursive: true });
+    expect(errors).toEqual([]);
+  },
+});
