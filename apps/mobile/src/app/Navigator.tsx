@@ -7,6 +7,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Settings from 'lucide-react-native/icons/settings';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EditorScreen } from '../features/editor/EditorScreen';
 import { DocumentScreen } from '../features/files/DocumentScreen';
 import { FilesScreen } from '../features/files/FilesScreen';
 import { JobResultScreen } from '../features/jobs/JobResultScreen';
@@ -67,6 +68,7 @@ export function Navigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Preview" component={PreviewScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={{ gestureEnabled: false }} />
         <Stack.Screen name="JobResult" component={JobResultScreen} />
         <Stack.Screen name="Printers" component={PrintersScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />

@@ -6,6 +6,7 @@ export type Routes = {
   Tabs: undefined;
   Preview: { documentId: string };
   Document: { documentId: string };
+  Editor: { documentId: string; placeId?: string };
   JobResult: { jobId: string };
   Printers: undefined;
   Paywall: undefined;

@@ -16,7 +16,9 @@ import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Paper } from '../../ui/Paper';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
 import { READABLE } from '../../ui/theme';
+import { readyToShare } from '../editor/actions';
 import { forgetJobsOf } from '../jobs/actions';
 import { useDocument } from './use-document';
 
@@ -39,12 +41,15 @@ function Page({ source, page, size }: { source: PdfSource; page: number; size: S
   );
 }
 
-export function ShareButton({ document: { pdfPath, title } }: { document: Document }) {
+export function ShareButton({ document }: { document: Document }) {
+  const { pdfPath, title } = document;
   return pdfPath ? (
     <IconButton
       icon={Share}
       label={t('common.share')}
-      onPress={() => attempt(() => sharePdf(pdfPath, toFileName(title, 'pdf')))}
+      onPress={() =>
+        attempt(async () => (await readyToShare(document)) && sharePdf(pdfPath, toFileName(title, 'pdf')))
+      }
     />
   ) : null;
 }
@@ -73,7 +78,17 @@ export function DocumentScreen({ navigation, route: { params } }: ScreenProps<'D
   }
   const footer = document && (
     <>
+      {document.version > 1 && (
+        <Text kind="caption" centred>
+          {t('editor.versions.name', { version: document.version })}
+        </Text>
+      )}
       <View style={styles.actions}>
+        <Button
+          look="quiet"
+          label={t('editor.title')}
+          onPress={() => navigation.navigate('Editor', params)}
+        />
         <Button look="quiet" label={t('library.rename')} onPress={() => attempt(() => rename(document))} />
         <Button look="danger" label={t('common.delete')} onPress={() => attempt(() => remove(document))} />
       </View>

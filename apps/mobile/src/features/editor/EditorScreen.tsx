@@ -1,0 +1,45 @@
+import { pdfModule } from '@wireless-printing/core/engine/pdf';
+import { useCallback, useState } from 'react';
+import type { ScreenProps } from '../../app/navigation';
+import { library } from '../../app/services';
+import { sentenceOf, t } from '../../app/strings';
+import { useLoaded } from '../../app/use-loaded';
+import { engine } from '../../platform/engine';
+import { Notice, Spinner } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { unlock } from '../sources/passwords';
+import { editor } from './actions';
+import { Workspace } from './Workspace';
+
+export function EditorScreen({ navigation, route: { params } }: ScreenProps<'Editor'>) {
+  // A new object opens the document again.
+  const [start, setStart] = useState({ page: 0, placeId: params.placeId });
+  const load = useCallback(
+    async (signal: AbortSignal) => {
+      const document = await library.get(params.documentId);
+      const open = { document, password: await unlock(document) };
+      const source = { path: document.pdfPath ?? document.localPath, password: open.password };
+      const [{ pages }, survey, draft] = await Promise.all([
+        engine.call(pdfModule, 'inspect', { source }, { signal }),
+        editor.survey(open, { signal }),
+        editor.draftOf(document),
+      ]);
+      return { open, source, pages, survey, draft, start };
+    },
+    [params.documentId, start],
+  );
+  const { value, failure } = useLoaded(load);
+  if (value?.start === start)
+    return (
+      <Workspace
+        {...value}
+        onLeave={navigation.goBack}
+        onRevised={(page) => setStart({ page, placeId: undefined })}
+      />
+    );
+  return (
+    <Screen title={t('editor.title')} onBack={navigation.goBack}>
+      {failure ? <Notice text={sentenceOf(failure)} /> : <Spinner label={t('editor.title')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,217 @@
+import {
+  INKS,
+  recoloured,
+  resized,
+  retyped,
+  signatureMark,
+  textOnLine,
+} from '@wireless-printing/core/editing/marks';
+import { covers, valueOf } from '@wireless-printing/core/editing/places';
+import type { Place } from '@wireless-printing/core/engine/edit';
+import type { Annotation } from '@wireless-printing/core/model/annotation';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { attempt } from '../../app/prompts';
+import { t } from '../../app/strings';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chips';
+import { Field } from '../../ui/Field';
+import { Text } from '../../ui/Text';
+import { drawAnew } from './actions';
+import type { Editing } from './useEditing';
+
+const RESIZE_STEP = 1.15;
+
+export const Strip = ({ children }: { children: ReactNode }) => (
+  <ScrollView
+    horizontal
+    keyboardShouldPersistTaps="handled"
+    showsHorizontalScrollIndicator={false}
+    contentContainerStyle={styles.strip}
+  >
+    {children}
+  </ScrollView>
+);
+
+export function MarkPanel({
+  editing: { put, history, chooseTool },
+  mark,
+  error,
+}: {
+  editing: Editing;
+  mark: Annotation;
+  error?: string;
+}) {
+  const scale = (factor: number) => put(resized(mark, mark.rect.w * factor, mark.rect.h * factor));
+  async function redraw() {
+    const drawing = await drawAnew(mark.rect.w > 60 ? 'signature' : 'initials');
+    if (drawing)
+      put({
+        ...signatureMark({ documentId: mark.documentId, page: mark.page }, drawing, mark.rect),
+        id: mark.id,
+      });
+  }
+  return (
+    <>
+      {mark.kind === 'text' && (
+        <Field
+          key={mark.id}
+          multiline
+          autoFocus={!mark.payload.text}
+          label={t('editor.mark.text')}
+          value={mark.payload.text}
+          onChangeText={(text) => put(retyped(mark, text), mark.id)}
+        />
+      )}
+      {mark.kind === 'area' &&
+        ('url' in mark.payload ? (
+          <Field
+            key={mark.id}
+            autoFocus
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            error={error}
+            label={t('editor.mark.url')}
+            value={mark.payload.url}
+            onChangeText={(url) => put({ ...mark, payload: { url } }, mark.id)}
+          />
+        ) : (
+          <Field
+            key={mark.id}
+            autoFocus
+            error={error}
+            label={t('editor.mark.fieldName')}
+            value={mark.payload.fieldName}
+            onChangeText={(fieldName) => put({ ...mark, payload: { fieldName } }, mark.id)}
+          />
+        ))}
+      <Strip>
+        <Chip label={t('editor.mark.smaller')} on={false} onPress={() => scale(1 / RESIZE_STEP)} />
+        <Chip label={t('editor.mark.larger')} on={false} onPress={() => scale(RESIZE_STEP)} />
+        {'colour' in mark.payload &&
+          (['black', 'blue', 'red'] as const).map((ink) => (
+            <Chip
+              key={ink}
+              role="radio"
+              label={t(`editor.mark.${ink}`)}
+              on={Object.values(mark.payload).includes(INKS[ink])}
+              onPress={() => put(recoloured(mark, INKS[ink]))}
+            />
+          ))}
+      </Strip>
+      <View style={styles.spread}>
+        <Button look="danger" label={t('common.delete')} onPress={() => history.remove(mark.id)} />
+        {mark.kind === 'signature' && (
+          <Button look="quiet" label={t('editor.pad.redraw')} onPress={() => attempt(redraw)} />
+        )}
+        <Button look="quiet" label={t('common.done')} onPress={() => chooseTool()} />
+      </View>
+    </>
+  );
+}
+
+function Choices({ editing, place }: { editing: Editing; place: Place }) {
+  const { name, options, multiple } = place.field!;
+  const value = valueOf(place, editing.history.edits);
+  const siblings = editing.places.filter(({ field }) => field?.name === name);
+  const choices =
+    place.kind === 'list'
+      ? options
+      : siblings.map(({ field }, index) => ({
+          value: field!.options[0]!.value,
+          label: t('editor.place.choice', { number: index + 1 }),
+        }));
+  const choose = (entry: string) =>
+    editing.history.fill(
+      name,
+      value.includes(entry) ? value.filter((other) => other !== entry) : [...(multiple ? value : []), entry],
+    );
+  return (
+    <Strip>
+      {choices.map((choice, index) => (
+        <Chip
+          key={index}
+          role="radio"
+          label={choice.label}
+          on={value.includes(choice.value)}
+          onPress={() => choose(choice.value)}
+        />
+      ))}
+    </Strip>
+  );
+}
+
+export function PlacePanel({ editing, place }: { editing: Editing; place: Place }) {
+  const { history, advance } = editing;
+  const { kind, field, label } = place;
+  const written = history.edits.marks
+    .filter((mark) => mark.kind === 'text')
+    .find((mark) => covers(mark, place));
+  const text = (field ? valueOf(place, history.edits)[0] : written?.payload.text) ?? '';
+  const typing = kind === 'text' || kind === 'date';
+  const signing = (kind === 'signature' || kind === 'initials') && editing.empty.includes(place);
+  const dating = kind === 'date' && !text;
+
+  function write(next: string) {
+    if (field) history.fill(field.name, next ? [next] : [], place.id);
+    else if (written && !next) history.remove(written.id);
+    else
+      editing.put(written ? retyped(written, next) : textOnLine(editing.documentId, place, next), place.id);
+  }
+  async function act() {
+    if (signing && !(await editing.sign(kind, place.rect))) return;
+    if (dating) write(editing.today);
+    advance();
+  }
+
+  return (
+    <>
+      {typing ? (
+        <Field
+          key={place.id}
+          autoFocus={kind === 'text'}
+          label={label}
+          value={text}
+          multiline={field?.multiple}
+          maxLength={field?.maxLength}
+          enterKeyHint={field?.multiple ? undefined : 'next'}
+          onChangeText={write}
+          onSubmitEditing={() => advance()}
+        />
+      ) : (
+        <Text kind="strong" numberOfLines={2}>
+          {label}
+        </Text>
+      )}
+      {(kind === 'list' || kind === 'radio') && <Choices editing={editing} place={place} />}
+      {kind === 'tick' && (
+        <Strip>
+          <Chip
+            label={t(text === field?.options[0]?.value ? 'editor.place.untick' : 'editor.place.tick')}
+            on={text !== ''}
+            onPress={() => editing.toggle(place)}
+          />
+        </Strip>
+      )}
+      <View style={styles.spread}>
+        <Button look="quiet" label={t('common.done')} onPress={() => editing.chooseTool()} />
+        {(signing || dating) && (
+          <Button look="quiet" label={t('editor.place.skip')} onPress={() => advance()} />
+        )}
+        <View style={styles.grow}>
+          <Button
+            label={t(`editor.place.${signing ? kind : dating ? 'today' : 'next'}`)}
+            onPress={() => attempt(act)}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { gap: 8 },
+  spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { INKS } from '@wireless-printing/core/editing/marks';
+import { nibPath, toDrawing, type Point } from '@wireless-printing/core/editing/strokes';
+import type { Drawing, Signature } from '@wireless-printing/core/model/annotation';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { t } from '../../app/strings';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { RADIUS, useColors } from '../../ui/theme';
+import { TouchSurface } from './TouchSurface';
+
+export function SignaturePad({
+  role,
+  onDone,
+  onCancel,
+}: {
+  role: Signature['role'];
+  onDone(drawing: Drawing): void;
+  onCancel(): void;
+}) {
+  const colors = useColors();
+  const [strokes, setStrokes] = useState<Point[][]>([]);
+  const title = t(`editor.pad.${role}`);
+  // The pad is outside the sheet's scrolling part, which would take the finger.
+  const pad = (
+    <>
+      <View style={[styles.pad, { backgroundColor: colors.paper, borderColor: colors.line }]}>
+        <Svg width="100%" height="100%" aria-hidden>
+          <Line x1="6%" x2="94%" y1="75%" y2="75%" stroke={INKS.black} strokeOpacity={0.25} />
+          {strokes.map((stroke, index) => (
+            <Path key={index} d={nibPath(stroke)} fill={INKS.blue} />
+          ))}
+        </Svg>
+        <TouchSurface
+          label={title}
+          onStart={(point) => setStrokes((old) => [...old, [point]])}
+          onMove={([point]) =>
+            point && setStrokes((old) => [...old.slice(0, -1), [...(old.at(-1) ?? []), point]])
+          }
+        />
+      </View>
+      <View style={styles.row}>
+        <Button look="quiet" label={t('common.cancel')} onPress={onCancel} />
+        <Button
+          look="quiet"
+          label={t('editor.pad.clear')}
+          disabled={strokes.length === 0}
+          onPress={() => setStrokes([])}
+        />
+      </View>
+      <Button
+        label={t('editor.pad.use')}
+        disabled={strokes.length === 0}
+        onPress={() => onDone(toDrawing(strokes))}
+      />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onCancel} footer={pad}>
+      {null}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pad: { height: 190, borderWidth: 1, borderRadius: RADIUS, overflow: 'hidden' },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+});

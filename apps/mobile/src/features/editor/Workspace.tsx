@@ -1,0 +1,236 @@
+import type { OpenDocument } from '@wireless-printing/core/editing/editor';
+import { breaksSignature, faultOf, finished } from '@wireless-printing/core/editing/marks';
+import type { Survey } from '@wireless-printing/core/engine/edit';
+import { pdfModule, type PdfSource } from '@wireless-printing/core/engine/pdf';
+import type { Size } from '@wireless-printing/core/geometry';
+import type { Edits } from '@wireless-printing/core/model/annotation';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useCallback, useEffect, useState, type ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { attempt, useAction } from '../../app/prompts';
+import { sentenceOf, t } from '../../app/strings';
+import { useDrawing } from '../../app/use-drawing';
+import { engine } from '../../platform/engine';
+import { Button, IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/Chips';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { confirmBreakingSignature, drawingFor, editor, offerToDeleteEarlier } from './actions';
+import { MoreSheet } from './MoreSheet';
+import { MarkPanel, PlacePanel, Strip } from './Panels';
+import { Stage } from './Stage';
+import { useEditing, type Tool } from './useEditing';
+
+interface Props {
+  open: OpenDocument;
+  source: PdfSource;
+  pages: Size[];
+  survey: Survey;
+  draft: Edits | null;
+  start: { page: number; placeId?: string };
+  onRevised(page: number): void;
+  onLeave(): void;
+}
+
+const TOOLS: Tool[] = ['signature', 'text', 'pen', 'tick', 'date', 'initials', 'link', 'field', 'redact'];
+const DRAGS: Partial<Record<Tool, 'stroke' | 'box'>> = {
+  pen: 'stroke',
+  link: 'box',
+  field: 'box',
+  redact: 'box',
+};
+const PICTURE_WIDTH = 1800;
+
+function PageStage({ source, ...stage }: ComponentProps<typeof Stage> & { source: PdfSource }) {
+  const { page } = stage;
+  const { value: picture } = useDrawing(
+    useCallback(
+      (outputPath, signal) =>
+        engine.call(
+          pdfModule,
+          'renderPage',
+          { source, page, width: PICTURE_WIDTH, outputPath },
+          { signal, priority: 'high' },
+        ),
+      [source, page],
+    ),
+  );
+  return <Stage {...stage} picture={picture} />;
+}
+
+export function Workspace({ open, source, pages, survey, draft, start, onRevised, onLeave }: Props) {
+  const { document } = open;
+  const { places, digitalSignature } = survey;
+  const [today] = useState(() => new Date().toLocaleDateString());
+  const startPlace = places.find(({ id }) => id === start.placeId);
+  const editing = useEditing({
+    documentId: document.id,
+    pages,
+    places,
+    draft,
+    today,
+    startPage: Math.min(start.page, pages.length - 1),
+    startPlace,
+    drawingFor,
+  });
+  const { history, page, tool, selected, place, camera, empty } = editing;
+  const { edits } = history;
+  const [saving, startSaving] = useAction();
+  const [refused, setRefused] = useState(false);
+  const [more, setMore] = useState(false);
+  const unsaved = edits.marks.length + Object.keys(edits.values).length > 0;
+
+  useEffect(() => {
+    // The draft is only a safety net: Save reports what is wrong with the storage.
+    void (unsaved ? editor.keepDraft(document, edits) : editor.discardDraft(document)).catch(() => undefined);
+  }, [document, edits, unsaved]);
+
+  async function save() {
+    const faulty = edits.marks.find(faultOf);
+    setRefused(Boolean(faulty));
+    if (faulty) {
+      editing.turnTo(faulty.page);
+      return editing.select(faulty);
+    }
+    if (breaksSignature(digitalSignature, edits)) await confirmBreakingSignature();
+    await editor.save(open, finished(edits), places);
+    if (edits.marks.some(({ kind }) => kind === 'redaction')) await offerToDeleteEarlier(open);
+    onLeave();
+  }
+
+  const fault = refused && selected && faultOf(selected);
+  const panel = selected ? (
+    <MarkPanel
+      editing={editing}
+      mark={selected}
+      error={fault ? sentenceOf({ code: fault, details: {} }) : undefined}
+    />
+  ) : place ? (
+    <PlacePanel editing={editing} place={place} />
+  ) : (
+    <>
+      {tool && (
+        <Text kind="caption" centred>
+          {t(`editor.hints.${tool}`)}
+        </Text>
+      )}
+      <Strip>
+        {TOOLS.map((name) => (
+          <Chip
+            key={name}
+            label={t(`editor.tools.${name}`)}
+            on={name === tool}
+            onPress={() => editing.chooseTool(name === tool ? undefined : name)}
+          />
+        ))}
+      </Strip>
+      {empty.length > 0 && !tool && (
+        <Button
+          look={unsaved ? 'quiet' : 'main'}
+          label={t('editor.place.fill', { count: empty.length })}
+          onPress={() => editing.advance()}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <>
+      {panel}
+      {!place && (unsaved || empty.length === 0) && (
+        <Button
+          label={t('common.save')}
+          disabled={!unsaved}
+          busy={saving}
+          onPress={() => startSaving(save)}
+        />
+      )}
+    </>
+  );
+  const label = t('editor.page', { page: page + 1, total: pages.length });
+  const zoomed = camera.zoom > 1;
+
+  return (
+    <>
+      <Screen
+        title={label}
+        onBack={onLeave}
+        action={<IconButton icon={Ellipsis} label={t('editor.more.title')} onPress={() => setMore(true)} />}
+        footer={footer}
+        scrolls={false}
+      >
+        <View style={styles.stage} pointerEvents={saving ? 'none' : 'auto'}>
+          <PageStage
+            key={page}
+            source={source}
+            label={label}
+            page={page}
+            size={editing.size}
+            places={places}
+            history={history}
+            selected={selected}
+            activePlace={place}
+            drag={(tool && DRAGS[tool]) ?? 'move'}
+            camera={camera}
+            onCamera={editing.setCamera}
+            onSelect={editing.select}
+            onTap={(point, hit) => attempt(() => editing.onTap(point, hit))}
+            onStroke={editing.onStroke}
+            onBox={editing.onBox}
+          />
+          <View style={styles.bar}>
+            <IconButton
+              icon={Undo}
+              label={t('editor.undo')}
+              disabled={!history.canUndo}
+              onPress={history.undo}
+            />
+            <IconButton
+              icon={Redo}
+              label={t('editor.redo')}
+              disabled={!history.canRedo}
+              onPress={history.redo}
+            />
+            <IconButton
+              icon={zoomed ? ZoomOut : ZoomIn}
+              label={t(zoomed ? 'editor.zoomOut' : 'editor.zoomIn')}
+              onPress={() => editing.setCamera({ ...camera, zoom: zoomed ? 1 : 2 })}
+            />
+            <IconButton
+              icon={ChevronLeft}
+              label={t('editor.previousPage')}
+              disabled={page === 0}
+              onPress={() => editing.turnTo(page - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('editor.nextPage')}
+              disabled={page === pages.length - 1}
+              onPress={() => editing.turnTo(page + 1)}
+            />
+          </View>
+        </View>
+      </Screen>
+      {more && (
+        <MoreSheet
+          open={open}
+          page={page}
+          signed={digitalSignature !== 'none'}
+          unsaved={unsaved}
+          onRevised={onRevised}
+          onClose={() => setMore(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, marginHorizontal: -16 },
+  bar: { flexDirection: 'row', justifyContent: 'space-evenly' },
+});

@@ -1,0 +1,78 @@
+import { createEditor, type OpenDocument } from '@wireless-printing/core/editing/editor';
+import { emptyPlaces } from '@wireless-printing/core/editing/places';
+import { hasCode } from '@wireless-printing/core/errors';
+import { newId } from '@wireless-printing/core/ids';
+import type { Drawing, Signature } from '@wireless-printing/core/model/annotation';
+import type { Document } from '@wireless-printing/core/model/document';
+import { navigator } from '../../app/navigation';
+import { ask, confirmDanger } from '../../app/prompts';
+import { ports } from '../../app/services';
+import { t } from '../../app/strings';
+import { clearSharedCopy } from '../../platform/share';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { passwords } from '../sources/passwords';
+import { SignaturePad } from './SignaturePad';
+
+export const editor = createEditor(ports);
+
+function unlessCancelled(error: unknown): null {
+  if (!hasCode(error, 'common.cancelled')) throw error;
+  return null;
+}
+
+/** Asks for a new drawing and keeps it in place of the last. Null if the user backs out. */
+export async function drawAnew(role: Signature['role']): Promise<Drawing | null> {
+  const drawing = await ask<Drawing>((answer, cancel) => (
+    <SignaturePad role={role} onDone={answer} onCancel={cancel} />
+  )).catch(unlessCancelled);
+  if (!drawing) return null;
+  const replaced = (await editor.signatures.all()).filter((saved) => saved.role === role);
+  await editor.signatures.save({ ...drawing, role, id: newId(), createdAt: new Date().toISOString() });
+  for (const { id } of replaced) await editor.signatures.remove(id);
+  return drawing;
+}
+
+export const drawingFor = async (role: Signature['role']) =>
+  (await editor.signatures.all()).find((saved) => saved.role === role) ?? drawAnew(role);
+
+export const confirmBreakingSignature = () =>
+  confirmDanger(t('editor.signed.title'), t('editor.signed.message'), t('editor.saveAnyway'));
+
+export async function offerToDeleteEarlier(
+  { document }: OpenDocument,
+  body: string = t('editor.redacted.message'),
+): Promise<void> {
+  if (
+    (await confirmDanger(t('editor.redacted.title'), body, t('common.delete')).catch(unlessCancelled)) ===
+    null
+  )
+    return;
+  await editor.removeVersions(document.id);
+  await clearSharedCopy();
+}
+
+/** Whether to go on sharing. If the user would rather fill in what is empty, the editor opens there. */
+export async function readyToShare(document: Document): Promise<boolean> {
+  // A file that cannot be examined can still be sent.
+  const survey = await editor.survey({ document, password: passwords.get(document.id) }).catch(() => null);
+  const empty = emptyPlaces(survey?.places ?? []);
+  if (empty.length === 0) return true;
+  const share = await ask<boolean>((answer, cancel) => (
+    <Sheet
+      title={t('editor.place.left', { count: empty.length })}
+      onClose={cancel}
+      footer={
+        <>
+          <Button label={t('editor.place.start')} onPress={() => answer(false)} />
+          <Button look="quiet" label={t('editor.place.shareAnyway')} onPress={() => answer(true)} />
+        </>
+      }
+    >
+      <Text numberOfLines={4}>{empty.map(({ label }) => label).join(' · ')}</Text>
+    </Sheet>
+  ));
+  if (!share) navigator.navigate('Editor', { documentId: document.id, placeId: empty[0]!.id });
+  return share;
+}

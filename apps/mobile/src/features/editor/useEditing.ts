@@ -1,0 +1,150 @@
+import {
+  areaMark,
+  inkMark,
+  keptOnPage,
+  redactionMark,
+  signatureMark,
+  textMark,
+  tickMark,
+} from '@wireless-printing/core/editing/marks';
+import { emptyPlaces, valueOf } from '@wireless-printing/core/editing/places';
+import type { Point } from '@wireless-printing/core/editing/strokes';
+import type { Place } from '@wireless-printing/core/engine/edit';
+import { clamp, type Size } from '@wireless-printing/core/geometry';
+import type { Annotation, Drawing, Edits, Rect, Signature } from '@wireless-printing/core/model/annotation';
+import { useState } from 'react';
+import type { Camera } from './Stage';
+import { useEdits } from './useEdits';
+
+export type Tool = Signature['role'] | 'text' | 'pen' | 'tick' | 'date' | 'link' | 'field' | 'redact';
+
+interface Options {
+  documentId: string;
+  pages: Size[];
+  places: Place[];
+  draft: Edits | null;
+  today: string;
+  startPage: number;
+  startPlace?: Place;
+  /** The saved one, or else one that the user draws now. Null if they cancel. */
+  drawingFor(role: Signature['role']): Promise<Drawing | null>;
+}
+
+const STAMP_SIZES = { signature: { w: 150, h: 45 }, initials: { w: 45, h: 24 } };
+const PAGE_TOP: Camera = { zoom: 1, centre: [0, 0] };
+
+/** Close enough to read the place with its label. */
+const cameraOn = ({ rect }: Place, { width }: Size): Camera => ({
+  zoom: clamp(width / (rect.w + 200), 1, 2),
+  centre: [rect.x + rect.w / 2 - 30, rect.y],
+});
+
+export type Editing = ReturnType<typeof useEditing>;
+
+/** What the editor shows, and what each touch does to it. */
+export function useEditing({
+  documentId,
+  pages,
+  places,
+  draft,
+  today,
+  startPage,
+  startPlace,
+  drawingFor,
+}: Options) {
+  const history = useEdits(draft);
+  const [page, setPage] = useState(startPlace?.page ?? startPage);
+  const [camera, setCamera] = useState(startPlace ? cameraOn(startPlace, pages[page]!) : PAGE_TOP);
+  const [focus, setFocus] = useState<{ tool?: Tool; markId?: string; place?: Place }>({ place: startPlace });
+  const { tool } = focus;
+  const size = pages[page]!;
+  const spot = { documentId, page };
+  const empty = emptyPlaces(places, history.edits);
+
+  const select = ({ id }: Annotation) => setFocus({ markId: id });
+  const put = (mark: Annotation, run?: string) =>
+    history.put({ ...mark, rect: keptOnPage(mark.rect, pages[mark.page]!) }, run);
+  function add(mark: Annotation) {
+    put(mark, mark.id);
+    select(mark);
+  }
+
+  function visit(place: Place) {
+    setPage(place.page);
+    setCamera(cameraOn(place, pages[place.page]!));
+    setFocus({ place });
+  }
+
+  /** On to the next empty place or tick box, or back to the whole page after the last. */
+  function advance(from = focus.place) {
+    const later = places.slice(from ? places.indexOf(from) + 1 : 0);
+    const isOpen = (place: Place) => empty.includes(place) || (from && place.kind === 'tick');
+    const next = later.find(isOpen);
+    if (next) return visit(next);
+    setFocus({});
+    setCamera({ ...camera, zoom: 1 });
+  }
+
+  function toggle(place: Place) {
+    const state = place.field!.options[0]!.value;
+    history.fill(place.field!.name, valueOf(place, history.edits)[0] === state ? [] : [state]);
+  }
+
+  async function sign(role: Signature['role'], space: Rect) {
+    const drawing = await drawingFor(role);
+    const mark = drawing && signatureMark(spot, drawing, space);
+    if (mark) put(mark);
+    return mark;
+  }
+
+  function onBox(rect: Rect) {
+    if (tool === 'redact') put(redactionMark(spot, rect));
+    else add(areaMark(spot, rect, tool === 'link' ? { url: '' } : { fieldName: '' }));
+  }
+
+  async function onTap([x, y]: Point, { mark, place }: { mark?: Annotation; place?: Place }) {
+    if (tool === 'signature' || tool === 'initials') {
+      const { w, h } = STAMP_SIZES[tool];
+      const signed = await sign(
+        tool,
+        place?.kind === tool ? place.rect : { x: x - w / 2, y: y - h / 2, w, h },
+      );
+      if (signed) select(signed);
+    } else if (tool === 'link' || tool === 'field' || tool === 'redact')
+      onBox({ x: x - 50, y: y - 9, w: 100, h: 18 });
+    else if (place?.kind === 'tick' || place?.kind === 'radio') toggle(place);
+    else if (tool === 'tick') put(tickMark(spot, [x, y]));
+    else if (mark) select(mark);
+    else if (place) visit(place);
+    else if (tool) add(textMark(spot, tool === 'date' ? today : '', [x, y - 7]));
+    else setFocus({});
+  }
+
+  return {
+    ...focus,
+    documentId,
+    places,
+    today,
+    history,
+    page,
+    size,
+    camera,
+    empty,
+    selected: history.edits.marks.find((mark) => mark.id === focus.markId),
+    setCamera,
+    select,
+    put,
+    advance,
+    toggle,
+    sign,
+    onTap,
+    onBox,
+    onStroke: (stroke: Point[]) => put(inkMark(spot, stroke)),
+    chooseTool: (next?: Tool) => setFocus({ tool: next }),
+    turnTo(next: number) {
+      setPage(next);
+      setCamera(PAGE_TOP);
+      setFocus({ tool });
+    },
+  };
+}

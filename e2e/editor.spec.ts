@@ -1,0 +1,157 @@
+import { globSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import type { Page } from '@playwright/test';
+import { numberedPdf } from '@wireless-printing/testing/documents';
+import { popplerImage, popplerPages, popplerText, run } from '@wireless-printing/testing/tools';
+import sharp from 'sharp';
+import { expect, test } from './app.ts';
+
+const versions = (app: any) =>
+  globSync(join(app.data, 'documents/*/*.pdf')).sort((a, b) => statSync(a).mtimeMs - statSync(b).mtimeMs);
+const bluePixels = (data: Uint8Array) =>
+  data.filter((red, at) => at % 3 === 0 && data[at + 2] > red + 60).length;
+const picture = (page: Page, name: string) =>
+  page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+
+async function openDocument(app: any) {
+  await app.tab('Files');
+  await app.button(/^Lease/).click();
+}
+async function importLease(app: any, pdf: Buffer) {
+  await app.pick('Files', { 'Lease.pdf': pdf });
+  await expect(app.button(/^Print \d+ sheet/)).toBeVisible();
+  await app.button('Back').click();
+  await openDocument(app);
+}
+async function drag(page: Page, points: number[][], name: string | RegExp = /^Page \d+ of/) {
+  const { x, y } = (await page.getByRole('img', { name }).last().boundingBox())!;
+  await page.mouse.move(x + points[0][0], y + points[0][1]);
+  await page.mouse.down();
+  for (const [dx, dy] of points.slice(1)) await page.mouse.move(x + dx, y + dy, { steps: 2 });
+  await page.mouse.up();
+}
+async function drawSignature(app: any, page: Page) {
+  await drag(
+    page,
+    Array.from({ length: 30 }, (_, at) => [40 + at * 8 + 14 * Math.cos(at), 100 + 35 * Math.sin(at)]),
+    'Draw your signature',
+  );
+  await picture(page, 'pad');
+  await app.button('Use it').click();
+}
+
+test('check 7: a signature is saved as version 2 and shows when reopened', async ({ app, page }) => {
+  await importLease(app, await numberedPdf(1));
+  await app.button('Edit PDF').click();
+  await app.button('Sign').click();
+  await drag(page, [[200, 400]]);
+  await drawSignature(app, page);
+  await expect(app.button('Larger')).toBeVisible();
+  await picture(page, 'placed');
+  await app.button('Save').click();
+  await expect(page.getByText('Version 2')).toBeVisible();
+  const [before, after] = await Promise.all(versions(app).map((path) => popplerImage(path)));
+  expect(bluePixels(before.data)).toBe(0);
+  expect(bluePixels(after.data)).toBeGreaterThan(100);
+
+  await app.restart();
+  await openDocument(app);
+  const shown = async () =>
+    sharp(await page.getByRole('img', { name: 'Page 1' }).first().screenshot())
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+  await expect.poll(async () => bluePixels(await shown())).toBeGreaterThan(30);
+});
+
+test('sharing a lease leads through its empty places, and unsaved work survives a restart', async ({
+  app,
+  page,
+}) => {
+  const lease = await PDFDocument.load(await numberedPdf(12));
+  lease.getForm().createTextField('Flat').addToPage(lease.getPage(0), { x: 60, y: 400, height: 20 });
+  lease
+    .getPage(11)
+    .drawText('Signature: ______________________   Date: ____________', { x: 60, y: 300, size: 12 });
+  await importLease(app, Buffer.from(await lease.save()));
+  await app.button('Share').click();
+  await expect(app.heading('3 places are still empty')).toBeVisible();
+  await app.button('Fill in').click();
+  await page.getByLabel('Flat').fill('Number 4');
+  await app.button('Next').click();
+  await app.button('Sign here').click();
+  await drawSignature(app, page);
+  await expect(app.button('Today')).toBeVisible();
+  await picture(page, 'date');
+  await app.button('Today').click();
+  await expect(app.button('Save')).toBeEnabled();
+  await app.button('Back').click();
+  await app.button('Edit PDF').click();
+  await expect(app.button('Save')).toBeEnabled();
+
+  await app.restart();
+  await openDocument(app);
+  await app.button('Edit PDF').click();
+  await app.button('Save').click();
+  await expect(page.getByText('Version 2')).toBeVisible();
+  expect(await popplerText(versions(app)[1])).toMatch(/Number 4[^]*\d\d\/\d\d\/\d{4}/);
+});
+
+test('text, pen, link and redaction are saved, then a page is turned and the file locked', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await importLease(app, await numberedPdf(2));
+  await app.button('Edit PDF').click();
+  await app.button('Text').click();
+  await drag(page, [[60, 400]]);
+  await page.getByLabel('Your text').fill('Agreed');
+  await app.button('Done').click();
+  await app.button('Pen').click();
+  await drag(page, [
+    [200, 380],
+    [240, 420],
+    [300, 380],
+  ]);
+  await app.button('Undo').click();
+  await app.button('Redo').click();
+  await app.button('Link').click();
+  await drag(page, [
+    [60, 440],
+    [200, 460],
+  ]);
+  await app.button('Save').click();
+  await expect(page.getByText(/Give this link an address/)).toBeVisible();
+  await page.getByLabel('Web or email address').fill('example.org');
+  await app.button('Done').click();
+  await app.button('Redact').click();
+  await drag(page, [
+    [20, 110],
+    [370, 240],
+  ]);
+  await picture(page, 'marks');
+  await app.button('Save').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(app.heading('Lease')).toBeVisible();
+  const [saved, ...others] = versions(app);
+  expect(others).toEqual([]);
+  expect((await popplerText(saved)).split(/\s+/).filter(Boolean)).toEqual(['Agreed', 'Page', '2']);
+  expect(await run('pdfinfo', ['-url', saved])).toContain('https://example.org');
+
+  await app.button('Edit PDF').click();
+  await app.button('Pages, password and versions').click();
+  await app.button('Rotate this page').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await app.button('Pages, password and versions').click();
+  await expect(app.button('Restore')).toBeVisible();
+  await picture(page, 'more');
+  await app.button('Set a password').click();
+  await page.getByLabel('New password').fill('pass');
+  await page.getByLabel('New password').press('Enter');
+  await expect(app.heading('Delete the earlier versions?')).toBeVisible();
+  const locked = versions(app).at(-1)!;
+  await expect(popplerPages(locked)).rejects.toThrow('password');
+  expect((await popplerPages(locked, '-upw', 'pass')).map(({ rotation }) => rotation)).toEqual([90, 0]);
+});

@@ -1,0 +1,130 @@
+import type { Place, Survey } from '../engine/edit.ts';
+import type { ErrorCode } from '../errors.ts';
+import { clamp, type Size } from '../geometry.ts';
+import { newId } from '../ids.ts';
+import type { Annotation, Drawing, Edits, Rect } from '../model/annotation.ts';
+import { boundsOf, type Point } from './strokes.ts';
+import { BLACK, LINE_HEIGHT, linesOf } from './text.ts';
+
+export const INKS = { black: BLACK, blue: '#1a3fb0', red: '#c01f1f' };
+const FONT_SIZE = 11;
+/** A rough letter width, in font sizes, until the screen has measured the text. */
+const LETTER_WIDTH = 0.55;
+
+export interface Spot {
+  documentId: string;
+  page: number;
+}
+
+const placed = (spot: Spot, rect: Rect) => ({
+  ...spot,
+  rect,
+  id: newId(),
+  createdAt: new Date().toISOString(),
+});
+
+export const keptOnPage = (rect: Rect, { width, height }: Size): Rect => ({
+  ...rect,
+  x: clamp(rect.x, 0, Math.max(0, width - rect.w)),
+  y: clamp(rect.y, 0, Math.max(0, height - rect.h)),
+});
+
+/** As large as fits, standing on the foot of `space`. */
+export function signatureMark(spot: Spot, { svgPath, width, height }: Drawing, space: Rect): Annotation {
+  const scale = Math.min(space.w / width, space.h / height);
+  const rect = { x: space.x, y: space.y + space.h - height * scale, w: width * scale, h: height * scale };
+  return { ...placed(spot, rect), kind: 'signature', payload: { svgPath, width, height, colour: INKS.blue } };
+}
+
+export function textMark(spot: Spot, text: string, [x, y]: Point): Annotation {
+  const mark = {
+    ...placed(spot, { x, y, w: 0, h: 0 }),
+    kind: 'text' as const,
+    payload: { text, fontSize: FONT_SIZE, colour: BLACK },
+  };
+  return retyped(mark, text);
+}
+
+export function retyped(mark: Annotation & { kind: 'text' }, text: string): Annotation {
+  const lines = linesOf(text);
+  const { fontSize } = mark.payload;
+  const w = Math.max(2, ...lines.map((line) => line.length)) * LETTER_WIDTH * fontSize;
+  return {
+    ...mark,
+    rect: { ...mark.rect, w, h: lines.length * LINE_HEIGHT * fontSize },
+    payload: { ...mark.payload, text },
+  };
+}
+
+export const textOnLine = (documentId: string, { page, rect }: Place, text: string): Annotation =>
+  textMark({ documentId, page }, text, [rect.x + 2, rect.y + rect.h - FONT_SIZE * LINE_HEIGHT]);
+
+export function inkMark(spot: Spot, stroke: Point[]): Annotation {
+  const rect = boundsOf(stroke);
+  const points = stroke.map(([x, y]): Point => [(x - rect.x) / rect.w, (y - rect.y) / rect.h]);
+  return { ...placed(spot, rect), kind: 'ink', payload: { points, lineWidth: 1.5, colour: INKS.blue } };
+}
+
+export const tickMark = (spot: Spot, [x, y]: Point): Annotation =>
+  inkMark(spot, [
+    [x - 5, y],
+    [x - 1.5, y + 4],
+    [x - 1.5, y + 4],
+    [x + 5, y - 5],
+  ]);
+
+export const areaMark = (
+  spot: Spot,
+  rect: Rect,
+  payload: { url: string } | { fieldName: string },
+): Annotation => ({ ...placed(spot, rect), kind: 'area', payload });
+
+export const redactionMark = (spot: Spot, rect: Rect): Annotation => ({
+  ...placed(spot, rect),
+  kind: 'redaction',
+  payload: {},
+});
+
+/** Grows from the top left. Boxes stretch freely; everything else keeps its shape. */
+export function resized(mark: Annotation, w: number, h: number): Annotation {
+  const { rect } = mark;
+  if (mark.kind === 'area' || mark.kind === 'redaction')
+    return { ...mark, rect: { ...rect, w: Math.max(w, 6), h: Math.max(h, 6) } };
+  const scale = Math.max(w + h, 12) / (rect.w + rect.h);
+  const grown = { ...rect, w: rect.w * scale, h: rect.h * scale };
+  if (mark.kind !== 'text') return { ...mark, rect: grown };
+  return { ...mark, rect: grown, payload: { ...mark.payload, fontSize: mark.payload.fontSize * scale } };
+}
+
+export const recoloured = (mark: Annotation, colour: string): Annotation =>
+  'colour' in mark.payload ? ({ ...mark, payload: { ...mark.payload, colour } } as Annotation) : mark;
+
+/** A web, mail or phone address as people type it, or null. Other schemes could run code in a reader. */
+function toLink(typed: string): string | null {
+  const address = typed.trim();
+  if (/^(https?:\/\/|mailto:|tel:)\S+$/i.test(address)) return address;
+  if (/^[^\s@:/]+@[^\s@]+\.\S+$/.test(address)) return `mailto:${address}`;
+  return /^[^\s:/]+\.[^\s:/.]{2,}([:/?#]\S*)?$/.test(address) ? `https://${address}` : null;
+}
+
+export function faultOf({ payload }: Annotation): ErrorCode | null {
+  if ('url' in payload && !toLink(payload.url)) return 'editor.badLink';
+  return 'fieldName' in payload && !payload.fieldName.trim() ? 'editor.noFieldName' : null;
+}
+
+/** Ready to save: links are whole addresses, and text boxes left empty are gone. */
+export const finished = ({ marks, values }: Edits): Edits => ({
+  values,
+  marks: marks
+    .filter((mark) => mark.kind !== 'text' || mark.payload.text.trim())
+    .map((mark) =>
+      mark.kind === 'area' && 'url' in mark.payload
+        ? { ...mark, payload: { url: toLink(mark.payload.url) ?? '' } }
+        : mark,
+    ),
+});
+
+export function breaksSignature(signature: Survey['digitalSignature'], { marks }: Edits): boolean {
+  if (signature === 'kept') return marks.some(({ kind }) => kind === 'redaction');
+  return signature === 'formsOnly' ? marks.length > 0 : signature !== 'none';
+}
