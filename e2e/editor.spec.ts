@@ -155,3 +155,70 @@ test('text, pen, link and redaction are saved, then a page is turned and the fil
   await expect(popplerPages(locked)).rejects.toThrow('password');
   expect((await popplerPages(locked, '-upw', 'pass')).map(({ rotation }) => rotation)).toEqual([90, 0]);
 });
+
+test('a mark is moved and resized by dragging, and two fingers magnify the page', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await importLease(app, await numberedPdf(1));
+  await app.button('Edit PDF').click();
+  await app.button('Sign').click();
+  await drag(page, [[150, 200]]);
+  await drawSignature(app, page);
+  await expect(app.button('Larger')).toBeVisible();
+  const stage = (await page.getByRole('img', { name: 'Page 1 of 1' }).boundingBox())!;
+  const mark = async () => {
+    const { x, y, width, height } = (await page.locator('path[fill="#1a3fb0"]').boundingBox())!;
+    return { x: x - stage.x, y: y - stage.y, width, height };
+  };
+  const placed = await mark();
+  await drag(page, [
+    [placed.x + 20, placed.y + 8],
+    [placed.x - 30, placed.y + 48],
+  ]);
+  const moved = await mark();
+  expect([Math.round(moved.x - placed.x), Math.round(moved.y - placed.y)]).toEqual([-50, 40]);
+  const [right, bottom] = [moved.x + moved.width + 8, moved.y + moved.height + 8];
+  await drag(page, [
+    [right, bottom],
+    [right + 40, bottom + 10],
+  ]);
+  const grown = await mark();
+  expect(grown.width).toBeGreaterThan(moved.width + 30);
+  await picture(page, 'small');
+
+  const session = await page.context().newCDPSession(page);
+  const fingers = (spread: number) =>
+    [-1, 1].map((side, id) => ({ id, x: 160 + side * spread, y: stage.y + 100 }));
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers(30) });
+  for (const spread of [50, 70, 100])
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: fingers(spread) });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await mark()).width).toBeGreaterThan(grown.width * 1.3);
+
+  await app.button('Back').click();
+  await app.button('Back').click();
+  await app.tab('Settings');
+  await app.button('Clear saved signatures').click();
+  await app.button('Clear').click();
+  await openDocument(app);
+  await app.button('Edit PDF').click();
+  await app.button('Sign').click();
+  await drag(page, [[150, 60]]);
+  await expect(app.heading('Draw your signature')).toBeVisible();
+});
+
+test('a page is copied out, and that document is added at the end', async ({ app, page }) => {
+  await importLease(app, await numberedPdf(2));
+  await app.button('Edit PDF').click();
+  await app.button('Pages, password and versions').click();
+  await app.button('Copy this page to a new document').click();
+  await expect(app.heading('Lease, page 1')).toBeVisible();
+  await app.button('Back').click();
+  await app.button('Pages, password and versions').click();
+  await app.button('Add another document at the end').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Lease, page 1/ })
+    .click();
+  await expect(app.heading('Page 3 of 3')).toBeVisible();
+  expect((await popplerText(versions(app).at(-1)!)).match(/\d/g)).toEqual(['1', '2', '1']);
+});

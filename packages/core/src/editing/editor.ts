@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { WorkOptions } from '../async.ts';
 import { editModule, type Place } from '../engine/edit.ts';
 import { AppError } from '../errors.ts';
+import { MAX_FILE_BYTES, MAX_PAGES } from '../limits.ts';
+import type { Library } from '../library/library.ts';
 import { annotationSchema, editsSchema, signatureSchema, type Edits } from '../model/annotation.ts';
 import type { Document } from '../model/document.ts';
 import type { Database, Statement } from '../ports/database.ts';
@@ -36,7 +38,7 @@ export function createEditor(ports: {
   database: Database;
   files: Files;
   engine: Engine;
-  library: VersionedLibrary;
+  library: VersionedLibrary & Pick<Library, 'add'>;
 }) {
   const { database, files, engine } = ports;
   const versions = createVersions(ports);
@@ -105,6 +107,40 @@ export function createEditor(ports: {
         changes,
       );
     },
+
+    async append(open: OpenDocument, other: OpenDocument) {
+      const both = [open, other];
+      const pages = both.flatMap(({ document }, source) =>
+        Array.from({ length: document.pageCount }, (_, page) => ({ source, page, turns: 0 })),
+      );
+      if (pages.length > MAX_PAGES) throw new AppError('common.tooManyPages', { limit: MAX_PAGES });
+      if (open.document.sizeBytes + other.document.sizeBytes > MAX_FILE_BYTES)
+        throw new AppError('common.tooLarge');
+      const write = (outputPath: string) =>
+        engine.call(editModule, 'arrange', { sources: both.map(sourceOf), pages, outputPath });
+      await revise(open.document, write, { pageCount: pages.length });
+    },
+
+    /** Copies a page into a new document, which is locked if this one is. */
+    extract: (open: OpenDocument, page: number, title: string) =>
+      withTemporaryFolder(files, async (folder) => {
+        const path = `${folder}/page.pdf`;
+        await engine.call(editModule, 'arrange', {
+          sources: [sourceOf(open)],
+          pages: [{ source: 0, page, turns: 0 }],
+          outputPath: path,
+        });
+        return ports.library.add({
+          ...open.document,
+          title,
+          mimeType: 'application/pdf',
+          pageCount: 1,
+          notes: [],
+          path,
+          pdfPath: path,
+          extension: 'pdf',
+        });
+      }),
 
     /** An empty password removes the lock. */
     setPassword(open: OpenDocument, password: string) {

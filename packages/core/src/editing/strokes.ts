@@ -34,7 +34,7 @@ export const inkPath = (points: Point[], { x, y, w, h }: Rect): string =>
 
 /** A nib that thins as the hand speeds up. */
 const nibOutline = (stroke: Point[]) =>
-  getStroke(stroke, { size: 4.5, thinning: 0.55, streamline: 0.4, last: true }) as Point[];
+  getStroke(stroke, { size: 6.5, thinning: 0.55, streamline: 0.4, last: true }) as Point[];
 
 export const nibPath = (stroke: Point[]): string => `${smoothPath(nibOutline(stroke))}Z`;
 

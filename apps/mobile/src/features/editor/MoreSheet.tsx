@@ -1,7 +1,9 @@
 import type { OpenDocument } from '@wireless-printing/core/editing/editor';
+import type { Document } from '@wireless-printing/core/model/document';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback } from 'react';
-import { askText, attempt, confirmDanger, useAction } from '../../app/prompts';
+import { navigator } from '../../app/navigation';
+import { ask, askText, attempt, confirmDanger, useAction } from '../../app/prompts';
 import { library } from '../../app/services';
 import { t } from '../../app/strings';
 import { useLoaded } from '../../app/use-loaded';
@@ -10,8 +12,8 @@ import { Row } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { formatWhen } from '../files/describe';
-import { passwords } from '../sources/passwords';
+import { describeDocument, formatWhen } from '../files/describe';
+import { passwords, unlock } from '../sources/passwords';
 import { confirmBreakingSignature, editor, offerToDeleteEarlier } from './actions';
 
 interface Props {
@@ -22,6 +24,30 @@ interface Props {
   /** Called with the page to show in the new version. */
   onRevised(page: number): void;
   onClose(): void;
+}
+
+const LISTED_DOCUMENTS = 100;
+
+async function chooseOther({ id }: Document): Promise<OpenDocument> {
+  const others = (await library.list({ limit: LISTED_DOCUMENTS })).filter((other) => other.id !== id);
+  const document = await ask<Document>((answer, cancel) => (
+    <Sheet
+      title={t('editor.more.append')}
+      onClose={cancel}
+      footer={<Button look="quiet" label={t('common.cancel')} onPress={cancel} />}
+    >
+      {others.length === 0 && <Text>{t('editor.more.nothingToAppend')}</Text>}
+      {others.map((other) => (
+        <Row
+          key={other.id}
+          title={other.title}
+          detail={describeDocument(other)}
+          onPress={() => answer(other)}
+        />
+      ))}
+    </Sheet>
+  ));
+  return { document, password: await unlock(document) };
 }
 
 /** What changes the document at once, as a version of its own. */
@@ -51,6 +77,16 @@ export function MoreSheet({ open, page, signed, unsaved, onRevised, onClose }: P
   async function removePage() {
     await editor.arrange(open, others);
     await offerToDeleteEarlier(open);
+  }
+  async function extract() {
+    const { id } = await editor.extract(
+      open,
+      page,
+      t('editor.more.extracted', { title: document.title, page: page + 1 }),
+    );
+    passwords.set(id, open.password);
+    onClose();
+    navigator.navigate('Document', { documentId: id });
   }
   async function setPassword() {
     const password = await askText({
@@ -90,6 +126,12 @@ export function MoreSheet({ open, page, signed, unsaved, onRevised, onClose }: P
           {others.length > 0 && (
             <Button look="danger" label={t('editor.more.remove')} onPress={rewrite(removePage)} />
           )}
+          <Button look="quiet" label={t('editor.more.extract')} onPress={() => start(extract)} />
+          <Button
+            look="quiet"
+            label={t('editor.more.append')}
+            onPress={rewrite(async () => editor.append(open, await chooseOther(document)), pages.length)}
+          />
           <Button look="quiet" label={t('editor.more.lock')} onPress={rewrite(setPassword)} />
           {document.locked && (
             <Button

@@ -37,6 +37,11 @@ export async function drawAnew(role: Signature['role']): Promise<Drawing | null>
 export const drawingFor = async (role: Signature['role']) =>
   (await editor.signatures.all()).find((saved) => saved.role === role) ?? drawAnew(role);
 
+export async function clearSignatures(): Promise<void> {
+  await confirmDanger(t('editor.clear.title'), t('editor.clear.body'), t('editor.clear.action'));
+  await editor.signatures.clear();
+}
+
 export const confirmBreakingSignature = () =>
   confirmDanger(t('editor.signed.title'), t('editor.signed.message'), t('editor.saveAnyway'));
 

@@ -1,5 +1,6 @@
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Printer from 'lucide-react-native/icons/printer';
+import Signature from 'lucide-react-native/icons/signature';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { navigator } from '../../app/navigation';
 import { ask, attempt } from '../../app/prompts';
@@ -9,6 +10,7 @@ import { t } from '../../app/strings';
 import { useLoaded } from '../../app/use-loaded';
 import { Badge, Card, Row } from '../../ui/Card';
 import { Screen } from '../../ui/Screen';
+import { clearSignatures } from '../editor/actions';
 import { OptionsSheet } from '../preview/OptionsSheet';
 import { paywallClosed, requireSubscription } from '../subscription/gate';
 import { saveDefaults } from './actions';
@@ -48,6 +50,11 @@ export function SettingsScreen() {
           title={t('settings.subscription')}
           detail={t(active ? 'subscription.active' : 'subscription.inactive')}
           onPress={active ? undefined : () => attempt(requireSubscription)}
+        />
+        <Row
+          leading={<Badge icon={Signature} />}
+          title={t('editor.clear.title')}
+          onPress={() => attempt(clearSignatures)}
         />
       </Card>
     </Screen>

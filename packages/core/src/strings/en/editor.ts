@@ -80,6 +80,11 @@ export default {
     remove: 'Delete version {{version}}',
     removeBody: 'This cannot be undone.',
   },
+  clear: {
+    title: 'Clear saved signatures',
+    body: 'Documents that you have signed stay as they are.',
+    action: 'Clear',
+  },
   more: {
     title: 'Pages, password and versions',
     saveFirst: 'Save or undo your changes first.',
@@ -87,6 +92,10 @@ export default {
     earlier: 'Move this page earlier',
     later: 'Move this page later',
     remove: 'Delete this page',
+    extract: 'Copy this page to a new document',
+    extracted: '{{title}}, page {{page}}',
+    append: 'Add another document at the end',
+    nothingToAppend: 'Import or scan the other document first.',
     lock: 'Set a password',
     unlock: 'Remove the password',
     password: 'New password',
