@@ -36,7 +36,7 @@ export default defineConfig(
   { files: ['apps/mobile/src/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['apps/mobile/src/{app,features,ui}/**'], rules: banImports(nativeModules, node) },
   {
-    files: ['**/test/**', 'e2e/**', 'bench/**', 'testing/**', 'apps/mobile/*.js'],
+    files: ['**/test/**', 'e2e/**', 'bench/**', 'testing/**', 'apps/mobile/*.js', '**/*.cjs'],
     languageOptions: { globals: { ...globals.browser, ...globals.jest } },
     rules: { '@typescript-eslint/no-explicit-any': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },

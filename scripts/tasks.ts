@@ -46,7 +46,7 @@ const TASKS: Record<string, (args: string[]) => void> = {
   },
   'test:acceptance'(args) {
     installSystemPackages('test');
-    run('playwright', 'test', '--project', 'quick', 'acceptance', ...args);
+    run('playwright', 'test', 'acceptance', '--project=quick', ...args);
   },
   'check:phone': (args) => run('node', 'scripts/phone/check.ts', ...args),
   bench(names) {

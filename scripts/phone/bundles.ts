@@ -1,6 +1,7 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { checkGlobals } from './globals.ts';
 import { inMobile, repository } from './paths.ts';
 import { reactNative, run } from './tools.ts';
 
@@ -25,9 +26,12 @@ export async function checkBundle(platform: string): Promise<string> {
     'false',
     '--entry-file',
     'index.js',
+    '--sourcemap-output',
+    `${source}.map`,
     '--bundle-output',
     source,
   );
+  await checkGlobals(`${source}.map`);
   await run(hermesc, '-O', '-w', '-emit-binary', '-out', bytecode, source);
   return `${(gzipSync(readFileSync(bytecode)).length / 1e6).toFixed(1)} MB of bytecode, compressed`;
 }

@@ -1,5 +1,5 @@
 import { sameSize, type Size } from '@wireless-printing/core/geometry';
-import { sizeOfMediaCol, sizeOfName } from '@wireless-printing/driverless/ipp/describe';
+import { capabilitiesOf, sizeOfMediaCol, sizeOfName } from '@wireless-printing/driverless/ipp/describe';
 import {
   collections,
   numbers,
@@ -24,11 +24,11 @@ export function findUnsupported(job: Attributes, printer: Attributes): string | 
     const supported = printer.get(`${name}-supported`);
     if (name === 'media-size') continue;
     if (value instanceof Map) {
-      const sizes = strings(printer, 'media-supported').map(sizeOfName);
+      const sizes = capabilitiesOf(printer).media.map((media) => media.size);
       const stray =
-        [...value.keys()].find((member) => !supported?.values.includes(member)) ??
+        [...value.keys()].find((member) => member !== 'media-size' && !supported?.values.includes(member)) ??
         findUnsupported(value, printer);
-      if (stray || !sizes.some((size) => size && sameSize(size, paperOf(job)))) return stray ?? 'media-size';
+      if (stray || !sizes.some((size) => sameSize(size, paperOf(job)))) return stray ?? 'media-size';
     } else if (supported?.tag === TAGS.range) {
       const [least = 0, most = 0] = numbers(printer, `${name}-supported`);
       if (Number(value) < least || Number(value) > most) return name;

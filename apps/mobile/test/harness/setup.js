@@ -9,5 +9,16 @@ jest.mock('@op-engineering/op-sqlite', () => require('./sqlite'));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
+jest.mock('react-native-webview', () => require('./web-view'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-localize', () => ({ getCountry: () => 'GB' }));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('react-native-document-scanner-plugin', () => ({ scanDocument: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({ pick: jest.fn(), keepLocalCopy: jest.fn() }));
 jest.mock('react-native-keychain', () => require('./modules').keychain);
 jest.mock('@inthepocket/react-native-service-discovery', () => require('./modules').serviceDiscovery);

@@ -12,7 +12,7 @@ interface Subject {
 const CONTENT = 'BT /F 24 Tf 20 40 Td (Hello paper) Tj ET';
 const FONT = '<</Type/Font/Subtype/Type1/BaseFont/Helvetica>>';
 // It has no cross-reference table, which readers rebuild.
-const ONE_PAGE_PDF = `%PDF-1.4
+export const ONE_PAGE_PDF = `%PDF-1.4
 1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
 2 0 obj <</Type/Pages/Kids[3 0 R]/Count 1>> endobj
 3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 200 100]/Contents 4 0 R/Resources<</Font<</F ${FONT}>>>>>> endobj

@@ -51,6 +51,17 @@ export const mediaTypeFor = (
 ): string | undefined =>
   strings(attributes, 'media-type-supported').find((type) => PAPER_TYPES[paperType].test(type));
 
+/** Pantum lists its sizes without names. */
+function mediaNames(attributes: Attributes): string[] {
+  if (attributes.has('media-supported')) return strings(attributes, 'media-supported');
+  return collections(attributes, 'media-size-supported').flatMap((size) => {
+    const sides = [...numbers(size, 'x-dimension'), ...numbers(size, 'y-dimension')].map(
+      (side) => side / 100,
+    );
+    return sides.length === 2 ? `custom_size_${sides.join('x')}mm` : [];
+  });
+}
+
 function mediaOf(attributes: Attributes): Media[] {
   const offered = (edge: string) => numbers(attributes, `media-${edge}-margin-supported`);
   const margin = (edge: string) =>
@@ -66,7 +77,7 @@ function mediaOf(attributes: Attributes): Media[] {
   const borderlessSizes = database
     .filter((entry) => EDGES.every((edge) => numbers(entry, `media-${edge}-margin`)[0] === 0))
     .map(sizeOfMediaCol);
-  return strings(attributes, 'media-supported').flatMap((name) => {
+  return mediaNames(attributes).flatMap((name) => {
     const size = sizeOfName(name);
     if (!size) return [];
     const listed = database.length === 0 || borderlessSizes.some((other) => sameSize(other, size));

@@ -38,7 +38,9 @@ export function jobAttributes(ticket: JobTicket, printer: Attributes): Attribute
   for (const margin of EDGES.map((edge) => `media-${edge}-margin`)) {
     mediaCol[margin] = ticket.borderless && members.includes(margin) && ['integer', 0];
   }
-  const needsMediaCol = members.includes('media-size') && (ticket.borderless || Boolean(type));
+  const needsMediaCol =
+    !printer.has('media-supported') ||
+    (members.includes('media-size') && (ticket.borderless || Boolean(type)));
   const resolution = [ticket.resolution ?? 0, ticket.resolution ?? 0, DOTS_PER_INCH];
   const offersResolution = printer
     .get('printer-resolution-supported')
