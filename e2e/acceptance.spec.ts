@@ -1,5 +1,5 @@
 import { numberedPdf, photo } from '@wireless-printing/testing/documents';
-import { popplerPages } from '@wireless-printing/testing/tools';
+import { popplerImage, popplerPages } from '@wireless-printing/testing/tools';
 import { expect, test } from './app.ts';
 
 test('check 1: first launch shows an empty Files tab', async ({ app, page }) => {
@@ -28,6 +28,10 @@ test('check 3: a photo goes to the dialog twice, in grayscale, and is recorded a
   await expect(app.heading('Sent to the printer')).toBeVisible();
   const [dialog] = await app.dialogs();
   expect(dialog.grayscale).toBe(true);
+  const { data } = await popplerImage(dialog.file, 1, 20);
+  const reds = data.filter((_, index) => index % 3 === 0);
+  expect(reds.every((red, index) => Math.abs(red - data[index * 3 + 2]) < 4)).toBe(true);
+  expect(Math.min(...reds)).toBeLessThan(150);
   expect(await popplerPages(dialog.file)).toHaveLength(2);
 });
 

@@ -11,7 +11,7 @@ export async function saveOutput(
   const file = await open(part, 'wx');
   try {
     for await (const source of sources)
-      await file.writeFile(createReadStream(source, { highWaterMark: 1 << 20 }));
+      await file.writeFile(createReadStream(source, { highWaterMark: 1 << 18 }));
     await file.close();
     await rename(part, target);
   } finally {

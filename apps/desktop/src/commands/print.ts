@@ -60,7 +60,9 @@ function fileAsPrinter({ to, paper, dpi = 300 }: Flags): PrinterCapabilities {
 
 async function printToFile(workbench: Workbench, flags: Flags, request: PrintRequest) {
   const printer = fileAsPrinter(flags);
-  const plan = planPrint(await readPrintable(workbench.engine, request.source), request.settings, printer);
+  const plan = planPrint(await readPrintable(workbench.engine, request.source), request.settings, printer, {
+    ticketless: true,
+  });
   request.onPlan?.(plan);
   const spool = spoolPlan(workbench, request.source, plan, printer);
   async function* paths() {

@@ -11,14 +11,12 @@ declare module 'i18next' {
 }
 
 // React shows every string as text, so nothing needs escaping.
-void i18next
-  .use(initReactI18next)
-  .init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 export const { t } = i18next;
 export const sentenceOf = ({ code, details }: Failure): string =>

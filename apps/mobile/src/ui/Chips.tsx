@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH,
     borderRadius: TOUCH / 2,
     borderWidth: 1,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -81,8 +81,10 @@ export function createEditor(ports: {
       const draft = await drafts.get(id);
       return draft?.version === version ? draft.edits : null;
     },
-    keepDraft: ({ id, version }: Document, edits: Edits) =>
-      drafts.save({ id, documentId: id, version, edits }),
+    /** A locked document gets no draft, because the database is not locked. */
+    async keepDraft({ id, version, locked }: Document, edits: Edits): Promise<void> {
+      if (!locked) await drafts.save({ id, documentId: id, version, edits });
+    },
     discardDraft: ({ id }: Document) => drafts.remove(id),
 
     save(open: OpenDocument, edits: Edits, places: Place[], options?: WorkOptions) {

@@ -37,7 +37,7 @@ export interface PrintCalls {
     outputPath: string;
   }): { size: number };
   /** An unlocked PDF with a portrait page for each side. */
-  compose(input: { source: PdfSource; sides: Side[]; paper: Size; outputPath: string }): null;
+  compose(input: { source: PdfSource; sides: Side[]; gray: boolean; paper: Size; outputPath: string }): null;
 }
 
 export const printModule: EngineModule<PrintCalls> = { name: 'print', place: 'worker' };

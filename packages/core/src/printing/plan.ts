@@ -31,6 +31,8 @@ export interface PrintPlan {
   sheetBack: SheetBack;
   /** The plan changes nothing in the file, so it goes as it is. */
   passThrough: boolean;
+  /** No ticket travels with the PDF, and a dialog may ignore its hint. */
+  grayInFile: boolean;
   lacks: Lack[];
 }
 
@@ -93,7 +95,11 @@ export function planPrint(
   printable: Printable,
   settings: PrintSettings,
   printer: PrinterCapabilities | null,
-  { avoid = [], resolution = WANTED_RESOLUTION }: { avoid?: DocumentFormat[]; resolution?: number } = {},
+  {
+    avoid = [],
+    resolution = WANTED_RESOLUTION,
+    ticketless = !printer,
+  }: { avoid?: DocumentFormat[]; resolution?: number; ticketless?: boolean } = {},
 ): PrintPlan {
   const { pages } = printable;
   if (!isValidRange(settings, pages.length)) throw new AppError('preview.invalidRange');
@@ -132,12 +138,15 @@ export function planPrint(
     !side.landscape &&
     !pages[index]?.picture &&
     sameSize(pages[index]!, media.size);
-  const wholePdf = !printable.locked && output.length === pages.length && output.every(unchanged);
+  const grayInFile = grayscale && ticketless;
+  const wholePdf =
+    !grayInFile && !printable.locked && output.length === pages.length && output.every(unchanged);
   const jpegScaling = borderless ? 'fill' : 'fit';
   return {
     sides,
     output,
     lacks,
+    grayInFile,
     sheetCount: Math.ceil(sides.length / (twoSided ? 2 : 1)) * settings.copies,
     sheetBack: raster?.sheetBack ?? 'normal',
     passThrough: format === 'jpeg' || (format === 'pdf' && wholePdf),

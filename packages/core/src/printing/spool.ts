@@ -76,7 +76,7 @@ export function spoolPlan(
       await engine.call(
         printModule,
         'compose',
-        { source, sides: output, paper: media.size, outputPath },
+        { source, sides: output, gray: plan.grayInFile, paper: media.size, outputPath },
         work,
       );
     return whole(outputPath);

@@ -92,8 +92,8 @@ const handlers: Handlers<PrintCalls> = {
     return { size: output.size };
   },
 
-  async compose({ source, sides, paper, outputPath }, context) {
-    await withPdf(context, source, (document) => composePdf(context, document, sides, paper, outputPath));
+  async compose({ source, ...sheets }, context) {
+    await withPdf(context, source, (document) => composePdf(context, document, sheets));
     return null;
   },
 };

@@ -5,13 +5,22 @@ import type { EngineContext } from '../context.ts';
 import { pageSize, savePdf, type PdfDocument } from './document.ts';
 import { flattenForPrint } from './flatten.ts';
 
+const FILL_WINDING = 2;
+
+/** White laid over a sheet in this mode takes its colour away and leaves its text as text. */
+function grayFilter({ pdfium }: PdfDocument, { width, height }: Size): number {
+  const filter = pdfium.FPDFPageObj_CreateNewRect(0, 0, width, height);
+  pdfium.FPDFPageObj_SetFillColor(filter, 255, 255, 255, 255);
+  pdfium.FPDFPath_SetDrawMode(filter, FILL_WINDING, false);
+  pdfium.FPDFPageObj_SetBlendMode(filter, 'Saturation');
+  return filter;
+}
+
 /** Draws the source's pages onto new sheets. Each page is stored once, however many copies show it. */
 export async function composePdf(
   context: EngineContext,
   source: PdfDocument,
-  sides: Side[],
-  paper: Size,
-  outputPath: string,
+  { sides, paper, gray, outputPath }: { sides: Side[]; paper: Size; gray: boolean; outputPath: string },
 ): Promise<void> {
   const { pdfium } = source;
   const handle = pdfium.FPDF_CreateNewDocument();
@@ -39,6 +48,7 @@ export async function composePdf(
         else pdfium.FPDFPageObj_Transform(object, scale, 0, 0, scale, x, paper.height - y - height);
         pdfium.FPDFPage_InsertObject(sheet, object);
       }
+      if (gray) pdfium.FPDFPage_InsertObject(sheet, grayFilter(source, paper));
       pdfium.FPDFPage_GenerateContent(sheet);
       pdfium.FPDF_ClosePage(sheet);
     }

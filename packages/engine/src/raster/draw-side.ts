@@ -2,7 +2,7 @@ import { AppError } from '@wireless-printing/core/errors';
 import type { Rect, Size } from '@wireless-printing/core/geometry';
 import type { Side } from '@wireless-printing/core/printing/layout';
 import { withPage, type PdfDocument } from '../pdf/document.ts';
-import { heap } from '../pdf/pdfium.ts';
+import { allocate, heap } from '../pdf/pdfium.ts';
 
 const BITMAP_FORMATS = { gray: 1, rgbx: 3 };
 const AS_PRINTED = 0x01 | 0x800;
@@ -12,6 +12,9 @@ const NO_TEXT_SMOOTHING = 0x1000;
 const ANTICLOCKWISE = 3;
 /** Few bands, because PDFium may decode a page's photos again for each. */
 const BAND_BYTES = 40 * 1024 * 1024;
+
+/** Allocated once: a new band for each page would fragment the heap, which never shrinks. */
+let bandMemory: number | undefined;
 
 export interface Canvas extends Size {
   /** Pixels for each point. */
@@ -44,11 +47,18 @@ export function drawSide(
 ): void {
   const { pdfium, form } = document;
   const { width, height, gray, forPrinter } = canvas;
-  const bandRows = Math.max(1, Math.min(height, Math.floor(BAND_BYTES / (width * (gray ? 1 : 4)))));
-  const bitmap = pdfium.FPDFBitmap_CreateEx(width, bandRows, BITMAP_FORMATS[gray ? 'gray' : 'rgbx'], 0, 0);
+  const stride = 4 * (gray ? Math.ceil(width / 4) : width);
+  const bandRows = Math.min(height, Math.floor(BAND_BYTES / stride));
+  const start = (bandMemory ??= allocate(pdfium, BAND_BYTES));
+  const bitmap = pdfium.FPDFBitmap_CreateEx(
+    width,
+    bandRows,
+    BITMAP_FORMATS[gray ? 'gray' : 'rgbx'],
+    start,
+    stride,
+  );
   if (!bitmap) throw new AppError('common.engineStopped');
-  const stride = pdfium.FPDFBitmap_GetStride(bitmap);
-  const start = pdfium.FPDFBitmap_GetBuffer(bitmap);
+
   const tops = Array.from({ length: Math.ceil(height / bandRows) }, (_, band) => band * bandRows);
   const flags = AS_PRINTED | (gray ? 0 : RGB_ORDER) | (forPrinter ? NO_TEXT_SMOOTHING : 0);
 

@@ -3,6 +3,8 @@ import type { Band } from './draw-side.ts';
 const MAX_RUN = 128;
 const MAX_REPEATS = 256;
 
+let packed = new Uint8Array(256 * 1024);
+
 export interface Flip {
   x: boolean;
   y: boolean;
@@ -48,7 +50,8 @@ export function encodeRows(
   const words = new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / 4);
   const wordsPerRow = stride / 4;
   const worstRow = width * 4 + 1;
-  const out = new Uint8Array(Math.max(256 * 1024, worstRow * 2));
+  if (packed.length < worstRow * 2) packed = new Uint8Array(worstRow * 2);
+  const out = packed;
   const startOf = (row: number) => (flip.y ? rows - 1 - row : row) * wordsPerRow;
   let at = 0;
   for (let row = 0; row < rows;) {
