@@ -1,6 +1,15 @@
-import { open, rename, rm } from 'node:fs/promises';
-import { createReadStream } from 'node:fs';
+import { open, type FileHandle, rename, rm } from 'node:fs/promises';
 import { newId } from '@wireless-printing/core/ids';
+
+async function append(target: FileHandle, path: string, buffer: Buffer) {
+  const source = await open(path);
+  try {
+    for (let count; (count = (await source.read(buffer)).bytesRead);)
+      await target.writeFile(buffer.subarray(0, count));
+  } finally {
+    await source.close();
+  }
+}
 
 /** Joins files into one that appears whole or not at all. */
 export async function saveOutput(
@@ -9,9 +18,9 @@ export async function saveOutput(
 ): Promise<void> {
   const part = `${target}.${newId()}.part`;
   const file = await open(part, 'wx');
+  const buffer = Buffer.allocUnsafe(1 << 20);
   try {
-    for await (const source of sources)
-      await file.writeFile(createReadStream(source, { highWaterMark: 1 << 18 }));
+    for await (const source of sources) await append(file, source, buffer);
     await file.close();
     await rename(part, target);
   } finally {

@@ -59,10 +59,13 @@ function prepare(path: string) {
   return path;
 }
 
+// Reused, because a worker makes too little other garbage for these to be collected in time.
+const spareBuffers: Buffer[] = [];
+
 function create(path: string): UnfinishedFile {
   const part = prepare(resolve(temporaryPath('part')));
   const descriptor = fs.openSync(part, 'w');
-  const buffer = Buffer.allocUnsafeSlow(WRITE_BUFFER_BYTES);
+  const buffer = spareBuffers.pop() ?? Buffer.allocUnsafeSlow(WRITE_BUFFER_BYTES);
   let buffered = 0;
   let size = 0;
   // Kept for later, because `write` may be called from inside WebAssembly, which an exception would wreck.
@@ -100,6 +103,7 @@ function create(path: string): UnfinishedFile {
       await drain();
       fs.renameSync(part, prepare(resolve(path)));
       fs.closeSync(descriptor);
+      spareBuffers.push(buffer);
     },
     async discard() {
       fs.closeSync(descriptor);
