@@ -4,5 +4,5 @@ import { ensureRecentNode } from './setup/node.js';
 
 await ensureRecentNode();
 ensureBuilt();
-const [task, ...args] = process.argv.slice(2);
-if (task) (await import('./tasks.ts')).runTask(task, args);
+const [task = 'test', ...args] = process.argv.slice(2);
+(await import('./tasks.ts')).runTask(task, args);

@@ -19,12 +19,12 @@ const lastChangeIn = (folder) =>
   );
 
 /** @param {string} command @param {string[]} args */
-function run(command, args) {
+export function run(command, args, cwd = ROOT) {
   // Settings of an outer npm, such as --global, must not reach this one.
   const outer = /^npm_config_(global|prefix|location|omit|dry_run)$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !outer.test(name)));
   const shell = process.platform === 'win32' && command === 'npm';
-  const { status } = spawnSync(command, args, { cwd: ROOT, env, shell, stdio: ['ignore', 2, 2] });
+  const { status } = spawnSync(command, args, { cwd, env, shell, stdio: ['ignore', 2, 2] });
   if (status !== 0) fail(`This step failed: ${command} ${args.join(' ')}`);
 }
 
