@@ -44,6 +44,13 @@ export type VirtualPrinter = Awaited<ReturnType<typeof startVirtualPrinter>>;
 type Job = TrayJob & { state: number };
 type Answer = { code: number; message?: string; group?: Message['groups'][number] };
 
+/** RFC 8011 demands these of every printer, and some recordings list no operations. */
+const REQUIRED_OPERATIONS: number[] = [
+  OPERATIONS.printJob,
+  OPERATIONS.validateJob,
+  OPERATIONS.cancelJob,
+  OPERATIONS.getJobAttributes,
+];
 const FIRST_ATTRIBUTES = 'attributes-charset,attributes-natural-language,printer-uri';
 
 /** An IPP printer on loopback that refuses whatever its profile does not advertise. */
@@ -88,7 +95,8 @@ export async function startVirtualPrinter({
     if ([...operation.keys()].slice(0, 3).join() !== FIRST_ATTRIBUTES) return { code: STATUS.badRequest };
     if (code === OPERATIONS.getPrinterAttributes)
       return { code: STATUS.ok, group: { tag: GROUPS.printer, attributes: profile } };
-    if (!numbers(profile, 'operations-supported').includes(code))
+    const listed = numbers(profile, 'operations-supported');
+    if (!REQUIRED_OPERATIONS.includes(code) && !listed.includes(code))
       return { code: STATUS.operationNotSupported };
 
     if (code === OPERATIONS.printJob || code === OPERATIONS.createJob || code === OPERATIONS.validateJob) {
