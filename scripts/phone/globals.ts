@@ -17,7 +17,10 @@ const INTL = ['ListFormat', 'RelativeTimeFormat', 'Locale', 'Segmenter'];
 
 /** Refuses globals that Hermes lacks in any of our files that the bundle's source map names. */
 export async function checkGlobals(sourceMap: string): Promise<void> {
-  const { sources } = JSON.parse(readFileSync(sourceMap, 'utf8')) as { sources: string[] };
+  const { sections } = JSON.parse(readFileSync(sourceMap, 'utf8')) as {
+    sections: { map: { sources: string[] } }[];
+  };
+  const sources = sections.flatMap(({ map }) => map.sources);
   const ours = sources.filter((path) => /\.tsx?$/.test(path) && !path.includes('node_modules'));
   if (ours.length === 0) throw new Error('The source map names none of our files');
   const eslint = new ESLint({

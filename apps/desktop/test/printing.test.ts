@@ -150,7 +150,11 @@ test('a JPEG goes as it is, without its location', async () => {
     paper: PAPER_SIZES.a4,
   });
   await print(printSourceOf(document));
-  expect(tray()[0].format).toBe('jpeg');
+  await print(printSourceOf({ ...document, version: 2 }));
+  expect(
+    tray().map((job) => job.format),
+    'an edited photo goes as its PDF shows it',
+  ).toEqual(['jpeg', 'urf']);
   expect(documents[0].includes(located.subarray(-5000))).toBe(true);
   expect([documents[0], await rig.read(document.pdfPath!)].map((bytes) => bytes.includes('Exif'))).toEqual([
     false,

@@ -28,9 +28,13 @@ export interface LiveJob extends PrintJob {
   progress?: Progress;
 }
 
-export function printSourceOf({ pdfPath, localPath, mimeType }: Document, password?: string): PrintSource {
+export function printSourceOf(
+  { pdfPath, localPath, mimeType, version }: Document,
+  password?: string,
+): PrintSource {
   if (!pdfPath) throw new AppError('common.unsupported');
-  return { path: pdfPath, password, original: { path: localPath, mimeType } };
+  // Once a photo has been signed or redacted, its original must not go to the printer in its place.
+  return { path: pdfPath, password, original: version === 1 ? { path: localPath, mimeType } : undefined };
 }
 
 /** Runs each printer's jobs in turn, and records how each ended. A job is never sent again by itself. */

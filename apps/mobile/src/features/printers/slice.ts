@@ -24,7 +24,9 @@ export const printersSlice = createSlice({
   reducers: {
     loaded: (state, { payload }: PayloadAction<Omit<State, 'statuses'>>) => ({ ...state, ...payload }),
     checked(state, { payload: { id, ...status } }: PayloadAction<PrinterStatus & { id: string }>) {
-      state.statuses[id] = { ...state.statuses[id], ...status };
+      const next = { ...state.statuses[id], ...status };
+      // An equal answer must not make Preview draw its sheets again.
+      if (JSON.stringify(next) !== JSON.stringify(state.statuses[id])) state.statuses[id] = next;
     },
   },
   selectors: { chosen: ({ known, chosenId }) => known.find(({ id }) => id === chosenId) ?? null },

@@ -8,7 +8,6 @@ import office from './office.ts';
 import preview from './preview.ts';
 import printers from './printers.ts';
 import scan from './scan.ts';
-import selfTest from './selfTest.ts';
 import settings from './settings.ts';
 import sources from './sources.ts';
 import subscription from './subscription.ts';
@@ -25,7 +24,6 @@ export const en = {
   preview,
   printers,
   scan,
-  selfTest,
   settings,
   sources,
   subscription,
