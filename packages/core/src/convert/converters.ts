@@ -1,6 +1,7 @@
 import type { Converter } from './converter.ts';
 import type { FormatId } from './formats.ts';
 import { convertOffice } from './office.ts';
+import { convertText } from './text.ts';
 
 /** How each format becomes a PDF. PDFs and pictures have no line: `convertToPdf` takes them in runs. */
 export const CONVERTERS: Partial<Record<FormatId, Converter>> = {
@@ -14,5 +15,9 @@ export const CONVERTERS: Partial<Record<FormatId, Converter>> = {
   ods: convertOffice('workbook'),
   fods: convertOffice('workbook'),
 
-  // Text, mail and archives
+  // Text
+  text: convertText('plain'),
+  json: convertText('plain'),
+  xml: convertText('plain'),
+  csv: convertText('table'),
 };

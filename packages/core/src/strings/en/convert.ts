@@ -10,6 +10,8 @@ export default {
     nestedTooDeep: 'This file holds archives more than {{limit}} deep. Unpack it and open the files inside.',
     archiveTooLarge:
       'This archive unpacks to more than {{megabytes}} MB or {{files}} files. Unpack it and open the files inside.',
+    textTooLong:
+      'This file has more than {{megabytes}} MB of text, the most that can be laid out. Split it first.',
     nothingPrintable: 'There is nothing in this file that can be printed.',
     undecodable:
       'This {{format}} picture is damaged, or this device can’t decode it. Save it as a JPEG and open that.',
